@@ -1,0 +1,5 @@
+export * from './bbox';
+export * from './line';
+export * from './mercator';
+export * from './polyline';
+export * from './sphere';

@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['packages/*/src/**/*.test.ts', 'apps/server/src/**/*.test.ts', 'scripts/**/*.test.ts'],
+    setupFiles: ['testing/seed-properties.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
