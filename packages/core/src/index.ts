@@ -1,3 +1,6 @@
 export * from './geo';
 export * from './plans';
 export * from './trail';
+export * from './format';
+export * from './recording';
+export * from './search';

@@ -1,0 +1,117 @@
+import { PRIVACIES, TIERS, UNITS } from '@switchback/core';
+import { z } from 'zod';
+import { id, timestamp, typedText } from './common';
+import type { Endpoint } from './endpoint';
+
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 200;
+const MAX_NAME_LENGTH = 50;
+
+export const ROLES = ['member', 'moderator'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const DEMO_ACCOUNTS = [...TIERS, 'moderator'] as const;
+export type DemoAccount = (typeof DEMO_ACCOUNTS)[number];
+
+const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('Enter an email address, like name@example.org.'));
+const password = z.string().max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+const displayName = typedText
+  .min(1, 'Enter your name.')
+  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
+
+const user = z.object({
+  id,
+  email: z.string(),
+  displayName: z.string(),
+  avatarUrl: z.string().nullable(),
+  units: z.enum(UNITS),
+  defaultPrivacy: z.enum(PRIVACIES),
+  tier: z.enum(TIERS).describe('The plan in force: `free` once a plan has run out.'),
+  tierExpiresAt: timestamp.nullable(),
+  role: z.enum(ROLES),
+  createdAt: timestamp,
+});
+export type User = z.infer<typeof user>;
+
+const useCookie = z
+  .boolean()
+  .optional()
+  .describe('For browsers: keep the refresh token in an HttpOnly cookie, out of the reply.');
+
+export const signInForm = z.object({ email, password: password.min(1, 'Enter your password.'), useCookie });
+
+export const signUpForm = z.object({
+  email,
+  password: password.min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
+  displayName,
+  acceptTerms: z.boolean('Accept the terms to continue.').refine(Boolean, 'Accept the terms to continue.'),
+  units: z.enum(UNITS).optional(),
+  useCookie,
+});
+
+const session = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().nullable().describe('Null when it was set as a cookie.'),
+  user,
+});
+export type Session = z.infer<typeof session>;
+
+const heldToken = z.object({
+  refreshToken: z.string().max(200).nullish().describe('Without it, the cookie is used.'),
+});
+
+export const accountEndpoints = {
+  signUp: {
+    method: 'POST',
+    path: '/auth/sign-up',
+    summary: 'Create an account',
+    access: 'open',
+    body: signUpForm,
+    reply: session,
+  },
+  signIn: {
+    method: 'POST',
+    path: '/auth/sign-in',
+    summary: 'Sign in',
+    access: 'open',
+    body: signInForm,
+    reply: session,
+  },
+  signInToDemo: {
+    method: 'POST',
+    path: '/auth/demo',
+    summary: 'Sign in to a demo account (demo servers only)',
+    access: 'open',
+    body: z.object({ account: z.enum(DEMO_ACCOUNTS), useCookie }),
+    reply: session,
+  },
+  refresh: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Trade a refresh token for new tokens',
+    access: 'open',
+    body: heldToken,
+    reply: session,
+  },
+  signOut: {
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End the session of a refresh token',
+    access: 'open',
+    body: heldToken,
+  },
+  getMe: { method: 'GET', path: '/me', summary: 'Read your account', access: 'member', reply: user },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change your name or settings',
+    access: 'member',
+    body: z.object({ displayName, units: z.enum(UNITS), defaultPrivacy: z.enum(PRIVACIES) }).partial(),
+    reply: user,
+  },
+} as const satisfies Record<string, Endpoint>;

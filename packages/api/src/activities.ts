@@ -1,0 +1,117 @@
+import {
+  ACTIVITY_TYPES,
+  ELEVATION_SOURCES,
+  type Fix,
+  MAX_TITLE_LENGTH,
+  MAX_TRACK_POINTS,
+  PRIVACIES,
+} from '@switchback/core';
+import { z } from 'zod';
+import { byId, id, latLon, pageOf, paging, timestamp, typedText } from './common';
+import type { Endpoint } from './endpoint';
+
+const YEAR_2200_MS = Date.UTC(2200, 0);
+
+const fix = latLon.extend({
+  ele: z.number().nullish().describe('Metres above sea level.'),
+  t: z.number().min(0).max(YEAR_2200_MS).describe('Epoch milliseconds.'),
+  acc: z.number().nullish().describe('Horizontal accuracy in metres.'),
+  segment: z.number().int().min(0).optional().describe('Counts the pauses before this point.'),
+  eleSource: z.enum(ELEVATION_SOURCES).optional(),
+}) satisfies z.ZodType<Fix>;
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const activityForm = z.object({
+  type: z.enum(ACTIVITY_TYPES),
+  title: typedText
+    .min(1, 'Give it a title.')
+    .max(MAX_TITLE_LENGTH, `Use at most ${MAX_TITLE_LENGTH} characters.`),
+  privacy: z.enum(PRIVACIES),
+});
+
+const activityUpload = activityForm.extend({
+  track: z.array(fix).min(1, 'The track has no points.').max(MAX_TRACK_POINTS),
+  trailId: id.nullish(),
+  startedAt: z.iso
+    .datetime({ offset: true })
+    .optional()
+    .describe('The time of the first point, unless this is earlier.'),
+  endedAt: z.iso
+    .datetime({ offset: true })
+    .optional()
+    .describe('The time of the last point, unless this is later.'),
+  timeZone: z.string().max(64).refine(isTimeZone, 'Give a time zone such as Europe/Vaduz.').nullish(),
+  simulated: z.boolean().optional(),
+});
+export type ActivityUpload = z.infer<typeof activityUpload>;
+
+const activitySummary = z.object({
+  id,
+  userId: id,
+  trailId: id.nullable(),
+  type: z.enum(ACTIVITY_TYPES),
+  state: z.literal('saved'),
+  title: z.string(),
+  privacy: z.enum(PRIVACIES),
+  startedAt: timestamp,
+  endedAt: timestamp,
+  timeZone: z.string().nullable(),
+  simulated: z.boolean(),
+  distanceM: z.number(),
+  gainM: z.number().nullable().describe('Null when the track has no heights.'),
+  movingSec: z.number().int(),
+  elapsedSec: z.number().int(),
+  outline: z
+    .string()
+    .describe('The simplified track as an encoded polyline, as far as the caller may see it.'),
+});
+export type ActivitySummary = z.infer<typeof activitySummary>;
+
+const activity = activitySummary.extend({ track: z.array(fix).describe('As far as the caller may see it.') });
+export type Activity = z.infer<typeof activity>;
+
+const byUuid = z.object({ id: z.guid().toLowerCase() });
+
+export const activityEndpoints = {
+  putActivity: {
+    method: 'PUT',
+    path: '/activities/:id',
+    summary: 'Store an activity under an id of your making; repeating it is harmless',
+    access: 'member',
+    params: byUuid,
+    body: activityUpload,
+    reply: activitySummary,
+  },
+  getActivity: {
+    method: 'GET',
+    path: '/activities/:id',
+    summary: 'Read an activity',
+    access: 'viewer',
+    params: byUuid,
+    reply: activity,
+  },
+  deleteActivity: {
+    method: 'DELETE',
+    path: '/activities/:id',
+    summary: 'Delete one of your activities',
+    access: 'member',
+    params: byUuid,
+  },
+  listActivities: {
+    method: 'GET',
+    path: '/users/:id/activities',
+    summary: "List a member's activities, newest first",
+    access: 'viewer',
+    params: byId,
+    query: z.object(paging),
+    reply: pageOf(activitySummary),
+  },
+} as const satisfies Record<string, Endpoint>;

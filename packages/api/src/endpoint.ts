@@ -1,0 +1,18 @@
+import type { z } from 'zod';
+
+/** One route of the API. The server registers it, documents it and checks it from this; the client is typed by it. */
+export interface Endpoint {
+  method: 'GET' | 'PUT' | 'POST' | 'PATCH' | 'DELETE';
+  /** Below `/api`, with parameters as `:name`. */
+  path: string;
+  summary: string;
+  /** `open` ignores tokens, `viewer` uses one when it is sent, and `member` needs one. */
+  access: 'open' | 'viewer' | 'member';
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** Without one, the route answers 204. */
+  reply?: z.ZodType;
+}
+
+export type ReplyOf<E extends Endpoint> = E extends { reply: z.ZodType } ? z.output<E['reply']> : undefined;

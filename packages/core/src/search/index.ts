@@ -1,0 +1,4 @@
+export * from './filter';
+export * from './summary';
+export * from './text';
+export * from './places';

@@ -1,0 +1,27 @@
+import { distanceM, type Position, toPosition } from '../geo';
+import type { Place } from '../trail';
+import { containsWords, foldText } from './text';
+
+/** A place this far away gets half the bonus of one right here. */
+const NEARNESS_HALF_M = 50_000;
+
+function nameScore(foldedName: string, foldedQuery: string): number {
+  if (foldedName === foldedQuery) return 3;
+  if (foldedName.startsWith(foldedQuery)) return 2;
+  if (` ${foldedName}`.includes(` ${foldedQuery}`)) return 1.5;
+  return containsWords(foldedName, foldedQuery) ? 0.5 : 0;
+}
+
+/** Orders places that match a query: by how well the name fits, then by size and nearness. */
+export function rankPlaces(places: readonly Place[], query: string, near?: Position): Place[] {
+  const foldedQuery = foldText(query);
+  const nearness = (place: Place): number =>
+    near ? 1 / (1 + distanceM(near, toPosition(place)) / NEARNESS_HALF_M) : 0;
+  return places
+    .map((place) => ({
+      place,
+      score: nameScore(foldText(place.name), foldedQuery) + 1.5 * place.importance + nearness(place),
+    }))
+    .sort((a, b) => b.score - a.score || (a.place.id < b.place.id ? -1 : 1))
+    .map(({ place }) => place);
+}
