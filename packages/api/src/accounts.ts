@@ -62,7 +62,7 @@ const session = z.object({
 export type Session = z.infer<typeof session>;
 
 const heldToken = z.object({
-  refreshToken: z.string().max(200).nullish().describe('Without it, the cookie is used.'),
+  refreshToken: z.string().max(500).nullish().describe('Without it, the cookie is used.'),
 });
 
 export const accountEndpoints = {

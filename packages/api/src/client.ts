@@ -65,7 +65,7 @@ async function send(
       signal: controller.signal,
     });
     if (response.status === 204) return undefined;
-    const reply = (await response.json()) as unknown;
+    const reply = await response.json();
     if (response.ok) return reply;
     throw new ApiError(problem.parse(reply));
   } catch (error) {

@@ -15,4 +15,6 @@ export interface Endpoint {
   reply?: z.ZodType;
 }
 
-export type ReplyOf<E extends Endpoint> = E extends { reply: z.ZodType } ? z.output<E['reply']> : undefined;
+export type ReplyOf<E extends Endpoint, Nothing = undefined> = E extends { reply: z.ZodType }
+  ? z.output<E['reply']>
+  : Nothing;

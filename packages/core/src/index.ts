@@ -4,3 +4,4 @@ export * from './trail';
 export * from './format';
 export * from './recording';
 export * from './search';
+export * from './navigation';

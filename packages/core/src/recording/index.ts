@@ -1,1 +1,3 @@
 export * from './activity';
+export { isUsableFix, MAX_ACCURACY_M } from './fix-filter';
+export * from './recording';

@@ -1,0 +1,130 @@
+import { bearingDeg, distanceM, type Position, positionAlong, wrapDegrees } from '../geo';
+import type { Junction } from '../trail';
+
+export type Turn =
+  | 'keepLeft'
+  | 'keepRight'
+  | 'bearLeft'
+  | 'bearRight'
+  | 'left'
+  | 'right'
+  | 'sharpLeft'
+  | 'sharpRight'
+  | 'straight'
+  | 'turnAround';
+
+export interface Cue {
+  /** From where the walk starts, in its direction. */
+  atM: number;
+  turn: Turn;
+  /** The path to take, when it has a name. */
+  name: string | null;
+}
+
+const STRAIGHT_DEG = 30;
+const BEAR_DEG = 55;
+const SHARP_DEG = 135;
+/** Two paths that both lead on within this angle of straight ahead are a fork. */
+const FORK_DEG = 50;
+
+function turnOf(angleDeg: number): Turn {
+  const left = angleDeg < 0;
+  if (Math.abs(angleDeg) < BEAR_DEG) return left ? 'bearLeft' : 'bearRight';
+  if (Math.abs(angleDeg) < SHARP_DEG) return left ? 'left' : 'right';
+  return left ? 'sharpLeft' : 'sharpRight';
+}
+
+/** What to say at a junction, or null where walking straight on is plainly right. */
+function turnAt({ bearingIn, bearingOut, branches }: Junction): Turn | null {
+  const angleDeg = wrapDegrees(bearingOut - bearingIn);
+  const rivals = branches
+    .map((branch) => wrapDegrees(branch - bearingIn))
+    .filter((rival) => Math.abs(rival) < FORK_DEG);
+  if (Math.abs(angleDeg) < FORK_DEG && rivals.length > 0) {
+    if (rivals.every((rival) => rival > angleDeg)) return 'keepLeft';
+    return rivals.every((rival) => rival < angleDeg) ? 'keepRight' : 'straight';
+  }
+  return Math.abs(angleDeg) < STRAIGHT_DEG ? null : turnOf(angleDeg);
+}
+
+function reverseJunction(junction: Junction, lengthM: number): Junction {
+  return {
+    atM: lengthM - junction.atM,
+    bearingIn: junction.bearingOut + 180,
+    bearingOut: junction.bearingIn + 180,
+    branches: junction.branches,
+    nameIn: junction.nameOut,
+    nameOut: junction.nameIn,
+  };
+}
+
+/** How far either side of a point the line is looked at to judge its shape. */
+const LOOK_M = 30;
+/** Even the tightest switchback has its legs further apart than this. */
+const SAME_PATH_M = 0.5;
+
+/** Where the line goes back the way it came, as at the far end of an out-and-back. */
+function turnaroundsM(line: readonly Position[], alongM: Float64Array): number[] {
+  const lengthM = alongM.at(-1)!;
+  return [...alongM].filter((atM, i) => {
+    if (atM < LOOK_M || atM > lengthM - LOOK_M || atM === alongM[i - 1]) return false;
+    return (
+      distanceM(positionAlong(line, alongM, atM - LOOK_M), positionAlong(line, alongM, atM + LOOK_M)) <
+      SAME_PATH_M
+    );
+  });
+}
+
+const CLEAR_TURN_DEG = 65;
+/** A bend with another this close is the path winding, not a change of path. */
+const CLEAR_TURN_SPACING_M = 120;
+
+/** Stands in for the junctions of a line that was never matched to paths: its lone, well-marked corners. */
+function cornersOf(line: readonly Position[], alongM: Float64Array): Junction[] {
+  const bends: (Junction & { angleDeg: number })[] = [];
+  for (const [i, atM] of alongM.entries()) {
+    if (atM < LOOK_M || atM > alongM.at(-1)! - LOOK_M) continue;
+    const bearingIn = bearingDeg(positionAlong(line, alongM, atM - LOOK_M), line[i]!);
+    const bearingOut = bearingDeg(line[i]!, positionAlong(line, alongM, atM + LOOK_M));
+    const angleDeg = Math.abs(wrapDegrees(bearingOut - bearingIn));
+    if (angleDeg < CLEAR_TURN_DEG) continue;
+    const bend = { atM, bearingIn, bearingOut, angleDeg, branches: [], nameIn: null, nameOut: null };
+    const last = bends.at(-1);
+    if (!last || atM - last.atM > LOOK_M) bends.push(bend);
+    else if (angleDeg > last.angleDeg) bends[bends.length - 1] = bend;
+  }
+  return bends.filter(
+    ({ atM, angleDeg }, i) =>
+      angleDeg < SHARP_DEG &&
+      atM - (bends[i - 1]?.atM ?? -Infinity) > CLEAR_TURN_SPACING_M &&
+      (bends[i + 1]?.atM ?? Infinity) - atM > CLEAR_TURN_SPACING_M,
+  );
+}
+
+/** The cues for walking a line forward, and for walking it in reverse. */
+export function cuesOf(
+  line: readonly Position[],
+  alongM: Float64Array,
+  junctions: readonly Junction[] | null,
+): { forward: Cue[]; reverse: Cue[] } {
+  const lengthM = alongM.at(-1)!;
+  const turnarounds = turnaroundsM(line, alongM);
+  const choices = (junctions ?? cornersOf(line, alongM)).filter(({ atM }) =>
+    turnarounds.every((turnM) => Math.abs(turnM - atM) > 2),
+  );
+  const cuesFor = (met: Junction[], turnsM: number[]): Cue[] =>
+    [
+      ...turnsM.map((atM): Cue => ({ atM, turn: 'turnAround', name: null })),
+      ...met.flatMap((junction) => {
+        const turn = turnAt(junction);
+        return turn ? [{ atM: junction.atM, turn, name: junction.nameOut }] : [];
+      }),
+    ].sort((a, b) => a.atM - b.atM);
+  return {
+    forward: cuesFor(choices, turnarounds),
+    reverse: cuesFor(
+      choices.map((junction) => reverseJunction(junction, lengthM)),
+      turnarounds.map((atM) => lengthM - atM),
+    ),
+  };
+}

@@ -1,0 +1,68 @@
+import { spokenDistance, type Units } from '../format';
+import type { Cue, Turn } from './cues';
+import type { GuidanceEvent } from './guidance';
+
+const TURN_PHRASES: Record<Turn, string> = {
+  keepLeft: 'keep left',
+  keepRight: 'keep right',
+  bearLeft: 'bear left',
+  bearRight: 'bear right',
+  left: 'turn left',
+  right: 'turn right',
+  sharpLeft: 'turn sharp left',
+  sharpRight: 'turn sharp right',
+  straight: 'go straight on',
+  turnAround: 'turn around',
+};
+
+const COMPASS_POINTS = [
+  'north',
+  'north-east',
+  'east',
+  'south-east',
+  'south',
+  'south-west',
+  'west',
+  'north-west',
+];
+
+/** Nearer than this, a distance would be out of date before it was spoken. */
+const RIGHT_HERE_M = 15;
+
+const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+const cuePhrase = ({ turn, name }: Cue): string =>
+  name ? `${TURN_PHRASES[turn]} onto ${name}` : TURN_PHRASES[turn];
+
+/** "Turn left onto Fürstin-Gina-Weg" */
+export function cueText(cue: Cue): string {
+  return capitalized(cuePhrase(cue));
+}
+
+export function compassPoint(bearingDeg: number): string {
+  return COMPASS_POINTS[Math.round(bearingDeg / 45) % COMPASS_POINTS.length]!;
+}
+
+/** The sentence to speak for an event. */
+export function eventText(event: GuidanceEvent, units: Units): string {
+  switch (event.type) {
+    case 'turn': {
+      const phrase = cuePhrase(event.cue) + (event.then ? `, then ${TURN_PHRASES[event.then.turn]}` : '');
+      return event.inM < RIGHT_HERE_M
+        ? `${capitalized(phrase)}.`
+        : `In ${spokenDistance(event.inM, units)}, ${phrase}.`;
+    }
+    case 'offRoute':
+      return `You have left the trail. It is ${spokenDistance(event.offsetM, units)} to the ${compassPoint(event.bearingDeg)}.`;
+    case 'walkingAway':
+      return `You are moving away from the trail. It is ${spokenDistance(event.offsetM, units)} to the ${compassPoint(event.bearingDeg)}.`;
+    case 'backOnRoute':
+      return 'You are back on the trail.';
+    case 'reachedRoute':
+      return 'You have reached the trail.';
+    case 'reversed':
+      return 'Now guiding you in the other direction.';
+    case 'arrived':
+      return 'You have arrived.';
+  }
+}

@@ -1,0 +1,48 @@
+import { haversineM } from '../geo';
+import type { Fix } from './activity';
+
+export const MAX_ACCURACY_M = 30;
+/** Faster than any descent on a bicycle. */
+const MAX_SPEED_MPS = 40;
+/** A burst to this speed is believed at once, whatever the speed before it. */
+const SPRINT_MPS = 12;
+/** This many doubted fixes in a row that agree with each other outvote the last accepted one. */
+const FIXES_TO_CONVINCE = 4;
+
+/** Phones report an unknown accuracy as zero or less, and no position at all as 0, 0. Files often carry no accuracy. */
+export function isUsableFix({ acc, lat, lon }: Fix): boolean {
+  return (acc == null || (acc > 0 && acc <= MAX_ACCURACY_M)) && (lat !== 0 || lon !== 0);
+}
+
+export function metresBetween(a: Pick<Fix, 'lon' | 'lat'>, b: Pick<Fix, 'lon' | 'lat'>): number {
+  return haversineM(a.lon, a.lat, b.lon, b.lat);
+}
+
+/** The lowest speed that explains two fixes, given that each may be off by its accuracy. */
+function leastSpeedMps(from: Fix, to: Fix): number {
+  return Math.max(0, metresBetween(from, to) - (from.acc ?? 0) - (to.acc ?? 0)) / ((to.t - from.t) / 1000);
+}
+
+export interface SpeedFilter {
+  last: Fix;
+  speedMps: number;
+  doubted: { fix: Fix; count: number } | null;
+}
+
+/** `moved` is a step that counts. `jumped` is a new position that no outing could have reached, so the step does not. */
+export type Verdict = 'moved' | 'jumped' | 'rejected';
+
+export function startSpeedFilter(fix: Fix): SpeedFilter {
+  return { last: fix, speedMps: SPRINT_MPS, doubted: null };
+}
+
+export function judgeSpeed(filter: SpeedFilter, fix: Fix): [SpeedFilter, Verdict] {
+  const { last, doubted } = filter;
+  const speedMps = leastSpeedMps(last, fix);
+  const accepted: SpeedFilter = { last: fix, speedMps, doubted: null };
+  if (speedMps <= Math.min(MAX_SPEED_MPS, SPRINT_MPS + 2 * filter.speedMps)) return [accepted, 'moved'];
+
+  const count = doubted && leastSpeedMps(doubted.fix, fix) <= MAX_SPEED_MPS ? doubted.count + 1 : 1;
+  if (count < FIXES_TO_CONVINCE) return [{ ...filter, doubted: { fix, count } }, 'rejected'];
+  return speedMps <= MAX_SPEED_MPS ? [accepted, 'moved'] : [startSpeedFilter(fix), 'jumped'];
+}
