@@ -5,3 +5,4 @@ export * from './format';
 export * from './recording';
 export * from './search';
 export * from './navigation';
+export * from './routing';

@@ -1,2 +1,6 @@
+export * from './effort';
+export * from './line-facts';
 export * from './place';
+export * from './relief';
+export * from './route-type';
 export * from './trail';

@@ -1,0 +1,13 @@
+export * from './builder';
+export * from './edge-index';
+export * from './graph';
+export * from './junctions';
+export * from './planner';
+export * from './profiles';
+export * from './router';
+export type { Route } from './search';
+export * from './stretch';
+export * from './tile-format';
+export * from './tile-grid';
+export * from './way';
+export * from './antimeridian';

@@ -1,0 +1,72 @@
+import type { Position } from '../geo';
+import { type PathGraph, pointOf, positionOnEdge } from './graph';
+
+/** A place on an edge, measured from the edge's start. */
+export interface Spot {
+  edge: number;
+  atM: number;
+}
+
+/** A part of an edge as it is travelled: backward when `toM` is less than `fromM`. A route is a list of these. */
+export interface Stretch {
+  edge: number;
+  fromM: number;
+  toM: number;
+}
+
+export function stretchOfArc(graph: PathGraph, arc: number): Stretch {
+  const edge = arc >> 1;
+  const lengthM = graph.edgeLengthM[edge]!;
+  return arc & 1 ? { edge, fromM: lengthM, toM: 0 } : { edge, fromM: 0, toM: lengthM };
+}
+
+export const arcOf = ({ edge, fromM, toM }: Stretch): number => 2 * edge + (toM < fromM ? 1 : 0);
+
+export const stretchLengthM = ({ fromM, toM }: Stretch): number => Math.abs(toM - fromM);
+
+export function routeLengthM(route: readonly Stretch[]): number {
+  return route.reduce((sumM, stretch) => sumM + stretchLengthM(stretch), 0);
+}
+
+export function reverseRoute(route: readonly Stretch[]): Stretch[] {
+  return route.map(({ edge, fromM, toM }) => ({ edge, fromM: toM, toM: fromM })).reverse();
+}
+
+/** The part of a route between two distances from its start. */
+export function sliceRoute(route: readonly Stretch[], startM: number, endM: number): Stretch[] {
+  const part: Stretch[] = [];
+  let atM = 0;
+  for (const stretch of route) {
+    const nextM = atM + stretchLengthM(stretch);
+    if (nextM > startM && atM < endM) {
+      const sign = stretch.toM < stretch.fromM ? -1 : 1;
+      part.push({
+        edge: stretch.edge,
+        fromM: startM > atM ? stretch.fromM + sign * (startM - atM) : stretch.fromM,
+        toM: endM < nextM ? stretch.fromM + sign * (endM - atM) : stretch.toM,
+      });
+    }
+    atM = nextM;
+  }
+  return part;
+}
+
+export function routeLine(graph: PathGraph, route: readonly Stretch[]): Position[] {
+  const line: Position[] = [];
+  const add = (position: Position): void => {
+    const last = line[line.length - 1];
+    if (last?.[0] !== position[0] || last[1] !== position[1]) line.push(position);
+  };
+  for (const { edge, fromM, toM } of route) {
+    if (line.length === 0) add(positionOnEdge(graph, edge, fromM));
+    const first = graph.firstPoint[edge]!;
+    const last = graph.firstPoint[edge + 1]! - 1;
+    for (let i = 1; i < last - first; i++) {
+      const point = toM < fromM ? last - i : first + i;
+      const alongM = graph.pointAlongM[point]!;
+      if ((alongM - fromM) * (toM - alongM) > 0) add(pointOf(graph, point));
+    }
+    add(positionOnEdge(graph, edge, toM));
+  }
+  return line;
+}
