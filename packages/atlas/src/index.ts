@@ -1,1 +1,2 @@
 export * from './region/manifest';
+export * from './sample';

@@ -1,0 +1,2 @@
+export { writeSampleIsland } from './island';
+export { ISLAND_NAME } from './landscape';
