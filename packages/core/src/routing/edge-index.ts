@@ -9,6 +9,8 @@ export interface Snap extends Spot {
   offsetM: number;
 }
 
+const HALF_TURN = 180 * UNITS_PER_DEGREE;
+
 function indexEdges({ edgeWay, firstPoint, pointLon, pointLat }: PathGraph): Flatbush | null {
   if (edgeWay.length === 0) return null;
   const index = new Flatbush(edgeWay.length, 16, Int32Array);
@@ -23,7 +25,9 @@ function indexEdges({ edgeWay, firstPoint, pointLon, pointLat }: PathGraph): Fla
       south = Math.min(south, pointLat[point]!);
       north = Math.max(north, pointLat[point]!);
     }
-    index.add(west, south, east, north);
+    // An edge across the antimeridian is listed all the way round.
+    if (east - west > HALF_TURN) index.add(-HALF_TURN, south, HALF_TURN, north);
+    else index.add(west, south, east, north);
   }
   index.finish();
   return index;
