@@ -1,0 +1,1 @@
+export { type Elevation, readElevation } from './elevation';

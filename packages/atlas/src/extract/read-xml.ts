@@ -1,0 +1,60 @@
+import { createReadStream } from 'node:fs';
+import { PassThrough } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip } from 'node:zlib';
+import { SaxesParser } from 'saxes';
+import type { OsmMember, OsmSink } from './entities';
+
+function createParser(sink: OsmSink): SaxesParser {
+  const parser = new SaxesParser();
+  let isOsm = false;
+  let tags: Record<string, string> = {};
+  let nodeIds: number[] = [];
+  let members: OsmMember[] = [];
+  parser.on('opentag', ({ name, attributes }) => {
+    if (!isOsm && name !== 'osm') throw new Error(`it is a <${name}> document, not OpenStreetMap data`);
+    isOsm = true;
+    if (name === 'node' || name === 'way' || name === 'relation') [tags, nodeIds, members] = [{}, [], []];
+    else if (name === 'tag') tags[attributes.k ?? ''] = attributes.v ?? '';
+    else if (name === 'nd') nodeIds.push(Number(attributes.ref));
+    else if (name === 'member')
+      members.push({
+        type: attributes.type as OsmMember['type'],
+        ref: Number(attributes.ref),
+        role: attributes.role ?? '',
+      });
+    else if (name === 'bounds') {
+      sink.bounds([
+        Number(attributes.minlon),
+        Number(attributes.minlat),
+        Number(attributes.maxlon),
+        Number(attributes.maxlat),
+      ]);
+    }
+  });
+  parser.on('closetag', ({ name, attributes }) => {
+    // Editors keep what was deleted in their files, and mark it so.
+    if (attributes.action === 'delete' || attributes.visible === 'false') return;
+    const id = Number(attributes.id);
+    if (name === 'node') sink.node(id, Number(attributes.lon), Number(attributes.lat), tags);
+    else if (name === 'way') sink.way({ id, tags, nodeIds });
+    else if (name === 'relation') sink.relation({ id, tags, members });
+  });
+  parser.on('error', (cause) => {
+    throw new Error(
+      isOsm ? `it is damaged or cut short (line ${parser.line})` : 'it is not OpenStreetMap XML',
+      { cause },
+    );
+  });
+  return parser;
+}
+
+export async function readXml(path: string, sink: OsmSink, onBytes: (count: number) => void): Promise<void> {
+  const parser = createParser(sink);
+  const file = createReadStream(path).on('data', (chunk) => onBytes(chunk.length));
+  const text = (/\.gz$/i.test(path) ? createGunzip() : new PassThrough()).setEncoding('utf8');
+  await pipeline(file, text, async (chunks: AsyncIterable<string>) => {
+    for await (const chunk of chunks) parser.write(chunk);
+  });
+  parser.close();
+}
