@@ -1,2 +1,3 @@
-export * from './region/manifest';
+export * from './region';
 export * from './sample';
+export * from './serving';

@@ -1,0 +1,52 @@
+import { createReadStream } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import type { Place } from '@switchback/core';
+import { REGION_FORMAT, type RegionManifest, type RegionTrail } from './manifest';
+
+export type ArchiveName = 'map' | 'terrain' | 'contours' | 'paths';
+
+export const archivePath = (dir: string, name: ArchiveName): string => join(dir, `${name}.pmtiles`);
+
+const MANIFEST = 'region.json';
+const TRAILS = 'trails.ndjson';
+const PLACES = 'places.ndjson';
+
+function writeLines(path: string, records: readonly unknown[]): Promise<void> {
+  return writeFile(
+    path,
+    records.map((record) => `${JSON.stringify(record)}\n`),
+    { flush: true },
+  );
+}
+
+async function* readLines<Record>(path: string): AsyncGenerator<Record> {
+  for await (const line of createInterface({ input: createReadStream(path) }))
+    yield JSON.parse(line) as Record;
+}
+
+/** The manifest comes last: a folder that has one is whole. */
+export async function writeRecords(
+  dir: string,
+  manifest: RegionManifest,
+  trails: readonly RegionTrail[],
+  places: readonly Place[],
+): Promise<void> {
+  await writeLines(join(dir, TRAILS), trails);
+  await writeLines(join(dir, PLACES), places);
+  await writeLines(join(dir, MANIFEST), [manifest]);
+}
+
+export interface Region {
+  manifest: RegionManifest;
+  trails: () => AsyncGenerator<RegionTrail>;
+  places: () => AsyncGenerator<Place>;
+}
+
+export async function readRegion(dir: string): Promise<Region> {
+  const manifest = JSON.parse(await readFile(join(dir, MANIFEST), 'utf8')) as RegionManifest;
+  if (manifest.format > REGION_FORMAT)
+    throw new Error(`The region in ${dir} was made by a newer Switchback. Upgrade Switchback to open it.`);
+  return { manifest, trails: () => readLines(join(dir, TRAILS)), places: () => readLines(join(dir, PLACES)) };
+}

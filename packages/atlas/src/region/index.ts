@@ -1,0 +1,3 @@
+export { type BuildOptions, buildRegion, type OnProgress } from './build';
+export { readRegion } from './files';
+export * from './manifest';

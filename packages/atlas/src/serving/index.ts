@@ -1,0 +1,2 @@
+export { reliefPicture } from './relief-picture';
+export { TileStore } from './tile-store';

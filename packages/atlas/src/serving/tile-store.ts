@@ -1,0 +1,65 @@
+import { gzipSync } from 'node:zlib';
+import { TILE_SETS, type TileSet } from '@switchback/cartography';
+import { type ArchiveName, archivePath, readRegion } from '../region/files';
+import { type TileAddress, worldTileCutter } from '../tiles';
+import { type Archive, openArchive } from './archive';
+import { mergeVectorTiles } from './vector-merge';
+
+export interface ServedTile {
+  bytes: Uint8Array;
+  contentType: string;
+  contentEncoding?: 'gzip';
+}
+
+const ARCHIVES: ArchiveName[] = ['map', 'terrain', 'contours', 'paths'];
+const VECTOR = { contentType: 'application/vnd.mapbox-vector-tile', contentEncoding: 'gzip' } as const;
+
+let world: ReturnType<typeof worldTileCutter> | undefined;
+
+/** The tiles of many regions as one map. */
+export class TileStore {
+  readonly #archives: { name: ArchiveName; archive: Archive }[] = [];
+
+  static async open(regionDirs: readonly string[]): Promise<TileStore> {
+    const store = new TileStore();
+    try {
+      for (const dir of regionDirs) {
+        const { bbox } = (await readRegion(dir)).manifest;
+        for (const name of ARCHIVES)
+          store.#archives.push({ name, archive: await openArchive(archivePath(dir, name), bbox) });
+      }
+    } catch (error) {
+      await store.close();
+      throw error;
+    }
+    return store;
+  }
+
+  /** What each region holds of a tile, as it is stored. */
+  async parts(wanted: ArchiveName, address: TileAddress): Promise<Uint8Array[]> {
+    const tiles = await Promise.all(
+      this.#archives.filter(({ name }) => name === wanted).map(({ archive }) => archive.read(address)),
+    );
+    return tiles.filter((tile) => tile !== undefined);
+  }
+
+  async tile(set: TileSet, address: TileAddress): Promise<ServedTile | null> {
+    const [z, x, y] = address;
+    if (z < TILE_SETS[set].minZoom || z > TILE_SETS[set].maxZoom || Math.max(x, y) >= 2 ** z) return null;
+    if (set === 'world') {
+      const bytes = (await (world ??= worldTileCutter()))(address);
+      return bytes && { ...VECTOR, bytes: gzipSync(bytes) };
+    }
+    const parts = await this.parts(set === 'relief' ? 'terrain' : set, address);
+    if (parts.length === 0) return null;
+    if (set === 'map') return { ...VECTOR, bytes: parts.length > 1 ? mergeVectorTiles(parts) : parts[0]! };
+    // Regions that share such a tile cut it from the same ground, and the largest knows the most of it.
+    const bytes = parts.reduce((a, b) => (b.length > a.length ? b : a));
+    if (set === 'paths') return { bytes, contentType: 'application/octet-stream', contentEncoding: 'gzip' };
+    return set === 'contours' ? { ...VECTOR, bytes } : { bytes, contentType: 'image/png' };
+  }
+
+  async close(): Promise<void> {
+    await Promise.all(this.#archives.map(({ archive }) => archive.close()));
+  }
+}

@@ -1,0 +1,142 @@
+import type { CoverKind, Icon, PathKind, RoadKind } from '@switchback/cartography';
+import { METRES_PER_FOOT } from '@switchback/core';
+import type { Tags } from '../extract';
+import type { Drawing } from './feature';
+
+/** Looks a value up by any of the `key=value` pairs listed for it. */
+function tagTable<Value>(rows: [pairs: string, value: Value][]): (tags: Tags) => Value | undefined {
+  const byPair = new Map(
+    rows.flatMap(([pairs, value]) => pairs.split(' ').map((pair): [string, Value] => [pair, value])),
+  );
+  const keys = [...new Set([...byPair.keys()].map((pair) => pair.split('=')[0]!))];
+  return (tags) => {
+    for (const key of keys) {
+      const value = tags[key] === undefined ? undefined : byPair.get(`${key}=${tags[key]}`);
+      if (value !== undefined) return value;
+    }
+    return undefined;
+  };
+}
+
+const coverOf = tagTable<CoverKind>([
+  ['natural=wood landuse=forest', 'forest'],
+  ['natural=scrub natural=heath landuse=orchard landuse=vineyard', 'scrub'],
+  ['natural=grassland landuse=meadow landuse=grass leisure=park leisure=golf_course', 'meadow'],
+  ['natural=bare_rock natural=scree natural=shingle landuse=quarry', 'rock'],
+  ['natural=glacier', 'ice'],
+  ['natural=beach natural=sand', 'sand'],
+  ['natural=wetland', 'wetland'],
+  ['landuse=residential landuse=commercial landuse=industrial landuse=retail', 'settlement'],
+]);
+
+const isWater = tagTable([['natural=water waterway=riverbank landuse=reservoir', true]]);
+
+export function classifyArea(tags: Tags): Drawing | undefined {
+  if (tags.building && tags.building !== 'no') return { layer: 'building', minZoom: 14, properties: {} };
+  if (isWater(tags)) return { layer: 'water', minZoom: 6, properties: {} };
+  const kind = coverOf(tags);
+  return kind && { layer: 'cover', minZoom: 7, properties: { kind } };
+}
+
+const roadOf = tagTable<[RoadKind, number]>([
+  ['highway=motorway highway=trunk', ['motorway', 6]],
+  ['highway=primary', ['main', 7]],
+  ['highway=secondary', ['main', 9]],
+  ['highway=motorway_link highway=trunk_link highway=primary_link highway=secondary_link', ['main', 12]],
+  ['highway=tertiary', ['minor', 9]],
+  ['highway=unclassified highway=tertiary_link', ['minor', 11]],
+  ['highway=residential highway=living_street highway=pedestrian', ['minor', 12]],
+  ['highway=service', ['service', 13]],
+  ['railway=rail railway=narrow_gauge railway=funicular', ['rail', 9]],
+  ['aerialway=cable_car aerialway=gondola aerialway=chair_lift', ['lift', 12]],
+]);
+
+const pathOf = tagTable<PathKind>([
+  ['highway=via_ferrata', 'alpine'],
+  ['highway=track', 'track'],
+  ['highway=path highway=bridleway highway=footway highway=steps', 'path'],
+  ['highway=cycleway', 'paved'],
+]);
+
+const gradeOf = tagTable<PathKind>([
+  ['sac_scale=mountain_hiking sac_scale=demanding_mountain_hiking', 'mountain'],
+  ['sac_scale=alpine_hiking sac_scale=demanding_alpine_hiking sac_scale=difficult_alpine_hiking', 'alpine'],
+  ['surface=asphalt surface=concrete surface=paved surface=paving_stones', 'paved'],
+]);
+
+export function classifyLine(tags: Tags, signed: boolean): Drawing | undefined {
+  const { name } = tags;
+  const tunnel = (tags.tunnel !== undefined && tags.tunnel !== 'no') || undefined;
+  const road = roadOf(tags);
+  if (road)
+    return {
+      layer: 'road',
+      minZoom: tags.service ? 14 : road[1],
+      properties: { kind: road[0], name, tunnel },
+    };
+  const path = pathOf(tags);
+  if (path && tags.footway !== 'sidewalk' && tags.footway !== 'crossing') {
+    const closed = tags.informal === 'yes' || ['no', 'private'].includes(tags.foot ?? tags.access ?? '');
+    const kind = closed && path !== 'paved' ? 'closed' : (gradeOf(tags) ?? path);
+    const minZoom = signed ? 11 : kind === 'closed' || kind === 'paved' ? 13 : 12;
+    return { layer: 'path', minZoom, properties: { kind, name, signed: signed || undefined } };
+  }
+  if (tunnel) return undefined;
+  if (tags.waterway === 'river' || tags.waterway === 'canal')
+    return { layer: 'waterway', minZoom: 8, properties: { kind: 'river', name } };
+  return tags.waterway === 'stream'
+    ? { layer: 'waterway', minZoom: 11, properties: { kind: 'stream', name } }
+    : undefined;
+}
+
+const settlementOf = tagTable<['city' | 'town' | 'village' | 'hamlet', number]>([
+  ['place=city', ['city', 6]],
+  ['place=town', ['town', 7]],
+  ['place=village', ['village', 9]],
+  ['place=hamlet place=suburb', ['hamlet', 12]],
+]);
+
+const poiOf = tagTable<[Icon, number]>([
+  ['natural=peak natural=volcano', ['summit', 10]],
+  ['tourism=alpine_hut tourism=wilderness_hut', ['hut', 11]],
+  ['waterway=waterfall', ['waterfall', 12]],
+  ['tourism=camp_site', ['camp', 13]],
+  ['tourism=viewpoint', ['viewpoint', 13]],
+  ['historic=castle historic=ruins historic=archaeological_site', ['historic', 13]],
+  ['natural=spring amenity=drinking_water', ['water', 14]],
+  ['amenity=shelter', ['shelter', 14]],
+  ['amenity=parking', ['parking', 14]],
+  ['highway=bus_stop railway=station railway=halt', ['transit', 14]],
+]);
+
+/** The `ele` tag is in metres, unless it names feet. */
+function taggedHeightM({ ele = '' }: Tags): number | undefined {
+  const [, number, unit] = /^(-?\d+(?:\.\d+)?) ?(m|ft|feet|')?$/.exec(ele.trim()) ?? [];
+  if (number === undefined) return undefined;
+  return Number(number) * (unit === undefined || unit === 'm' ? 1 : METRES_PER_FOOT);
+}
+
+export function classifyPoint(tags: Tags): Drawing | undefined {
+  const { name } = tags;
+  const settlement = name ? settlementOf(tags) : undefined;
+  if (settlement)
+    return {
+      layer: 'place',
+      minZoom: settlement[1],
+      properties: { kind: settlement[0], name, rank: -(Number(tags.population) || 0) },
+    };
+  const poi = poiOf(tags);
+  if (
+    !poi ||
+    ['private', 'customers', 'no'].includes(tags.access ?? '') ||
+    tags.shelter_type === 'public_transport'
+  )
+    return undefined;
+  const [kind, minZoom] = poi;
+  const labelled = kind !== 'parking' && kind !== 'transit';
+  return {
+    layer: 'poi',
+    minZoom: name ? minZoom : Math.max(minZoom, 13),
+    properties: { kind, name: labelled ? name : undefined, eleM: taggedHeightM(tags) },
+  };
+}

@@ -1,0 +1,64 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { TILE_SETS } from '@switchback/cartography';
+import { bboxCentre, bboxOfLine, type Position } from '@switchback/core';
+import { feature, mesh } from 'topojson-client';
+import type { GeometryCollection, Topology } from 'topojson-specification';
+import type { Polygon } from '../extract';
+import { rectangleOf } from './coast';
+import { type MapFeature, signedArea } from './feature';
+import { tileCutter } from './vector-tiles';
+
+/** The data is drawn on a globe, where a line may step across the antimeridian. On a flat map it has to run on. */
+function unwrap(line: number[][]): Position[] {
+  let last = line[0]![0]!;
+  return line.map(([lon, lat]): Position => [(last = lon! + 360 * Math.round((last - lon!) / 360)), lat!]);
+}
+
+/** A ring that goes right round the globe is Antarctica's coast, and closes over the pole. */
+function flatRing(ring: number[][]): Position[] {
+  const flat = unwrap(ring);
+  const [first, last] = [flat[0]!, flat.at(-1)!];
+  return Math.abs(first[0] - last[0]) < 180 ? flat : [...flat, [last[0], -90], [first[0], -90], first];
+}
+
+/** Cuts tiles of the world's coasts, borders and country names from Natural Earth's 1:50 million map. */
+export async function worldTileCutter(): Promise<ReturnType<typeof tileCutter>> {
+  const json = await readFile(
+    createRequire(import.meta.url).resolve('world-atlas/countries-50m.json'),
+    'utf8',
+  );
+  const world = JSON.parse(json) as Topology<{ countries: GeometryCollection<{ name: string }> }>;
+  const ground = (kind: 'sea' | 'land', coordinates: Polygon[]): MapFeature => ({
+    layer: 'ground',
+    minZoom: 0,
+    properties: { kind },
+    shape: { type: 'MultiPolygon', coordinates },
+  });
+  const features = [ground('sea', [rectangleOf([-180, -90, 180, 90])])];
+
+  for (const { geometry, properties } of feature(world, world.objects.countries).features) {
+    if (geometry.type !== 'Polygon' && geometry.type !== 'MultiPolygon') continue;
+    const polygons = (geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates).map(
+      (rings) => rings.map(flatRing),
+    );
+    const mainland = polygons
+      .map(([outer]) => ({ outer: outer!, size: Math.abs(signedArea(outer!)) }))
+      .reduce((a, b) => (b.size > a.size ? b : a));
+    features.push(ground('land', polygons), {
+      layer: 'place',
+      minZoom: mainland.size > 20 ? 2 : 4,
+      properties: { kind: 'country', name: properties.name, rank: -Math.round(mainland.size) },
+      shape: { type: 'Point', coordinates: bboxCentre(bboxOfLine(mainland.outer)) },
+    });
+  }
+  for (const border of mesh(world, world.objects.countries, (a, b) => a !== b).coordinates) {
+    features.push({
+      layer: 'border',
+      minZoom: 1,
+      properties: {},
+      shape: { type: 'LineString', coordinates: unwrap(border) },
+    });
+  }
+  return tileCutter(features, TILE_SETS.world.maxZoom);
+}

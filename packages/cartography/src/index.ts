@@ -1,0 +1,5 @@
+export { type Overlay, overlayLayers, OVERLAYS } from './overlays';
+export { type MapTheme, type Palette, PALETTES } from './palette';
+export * from './relief-frame';
+export * from './schema';
+export { buildStyle, type StyleOptions } from './style';

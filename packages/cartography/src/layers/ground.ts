@@ -1,0 +1,74 @@
+import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { Palette } from '../palette';
+import { byKind, byZoom, from, kindIs, ROUND } from './expressions';
+
+export function groundLayers(palette: Palette): LayerSpecification[] {
+  return [
+    { id: 'paper', type: 'background', paint: { 'background-color': palette.land } },
+    {
+      id: 'world',
+      type: 'fill',
+      ...from('ground', 'world'),
+      paint: { 'fill-color': byKind({ sea: palette.sea }, palette.land), 'fill-antialias': false },
+    },
+    {
+      id: 'ground',
+      type: 'fill',
+      ...from('ground'),
+      paint: { 'fill-color': byKind({ sea: palette.sea }, palette.land), 'fill-antialias': false },
+    },
+    {
+      id: 'cover',
+      type: 'fill',
+      ...from('cover'),
+      paint: { 'fill-color': byKind(palette.cover, palette.land) },
+    },
+  ];
+}
+
+/** Lit from the north-west, as on a paper map. */
+export function reliefLayer(palette: Palette, topo: boolean): LayerSpecification {
+  return {
+    id: 'relief',
+    type: 'hillshade',
+    source: 'relief',
+    paint: {
+      'hillshade-illumination-direction': 315,
+      'hillshade-illumination-anchor': 'map',
+      'hillshade-exaggeration': topo
+        ? byZoom([8, 0.36], [15, 0.3])
+        : byZoom([8, 0.3], [12, 0.26], [16, 0.12]),
+      'hillshade-shadow-color': palette.shadow,
+      'hillshade-highlight-color': palette.highlight,
+      'hillshade-accent-color': 'rgba(0, 0, 0, 0)',
+    },
+  };
+}
+
+export function waterLayers(palette: Palette): LayerSpecification[] {
+  const paint = { 'line-color': palette.waterLine };
+  return [
+    {
+      id: 'stream',
+      type: 'line',
+      ...from('waterway'),
+      filter: kindIs('stream'),
+      layout: ROUND,
+      paint: { ...paint, 'line-width': byZoom([11, 0.4], [16, 1.6]) },
+    },
+    {
+      id: 'river',
+      type: 'line',
+      ...from('waterway'),
+      filter: kindIs('river'),
+      layout: ROUND,
+      paint: { ...paint, 'line-width': byZoom([8, 0.7], [16, 4]) },
+    },
+    {
+      id: 'water',
+      type: 'fill',
+      ...from('water'),
+      paint: { 'fill-color': palette.sea, 'fill-outline-color': palette.waterLine },
+    },
+  ];
+}

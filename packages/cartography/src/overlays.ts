@@ -1,0 +1,97 @@
+import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { byZoom, ROUND } from './layers/expressions';
+import { lettering } from './layers/labels';
+import { type MapTheme, PALETTES } from './palette';
+import { FONTS } from './schema';
+
+/** What the app draws over the map, bottom first. Each is a GeoJSON source of this name. */
+export const OVERLAYS = ['trails', 'route', 'track', 'pins', 'pois', 'marker', 'position'] as const;
+export type Overlay = (typeof OVERLAYS)[number];
+
+/** Features of `trails` and `pins` carry the trail's `id`. Those of `pois` carry a `kind` and a `name`. */
+export function overlayLayers(theme: MapTheme): Record<Overlay, LayerSpecification[]> {
+  const palette = PALETTES[theme];
+  const dot = (source: Overlay, colour: string, radius: number): LayerSpecification => ({
+    id: source,
+    type: 'circle',
+    source,
+    paint: {
+      'circle-color': colour,
+      'circle-radius': radius,
+      'circle-stroke-color': palette.routeCasing,
+      'circle-stroke-width': 2.5,
+    },
+  });
+  const casedLine = (source: Overlay, colour: string, width: number): LayerSpecification[] => [
+    {
+      id: `${source}-casing`,
+      type: 'line',
+      source,
+      layout: ROUND,
+      paint: { 'line-color': palette.routeCasing, 'line-width': byZoom([8, width + 1], [16, width + 6]) },
+    },
+    {
+      id: source,
+      type: 'line',
+      source,
+      layout: ROUND,
+      paint: { 'line-color': colour, 'line-width': byZoom([8, width - 1], [16, width + 2]) },
+    },
+  ];
+  return {
+    trails: [
+      {
+        id: 'trails',
+        type: 'line',
+        source: 'trails',
+        minzoom: 9,
+        layout: ROUND,
+        paint: { 'line-color': palette.trail, 'line-opacity': 0.55, 'line-width': byZoom([9, 1], [15, 3]) },
+      },
+    ],
+    route: [
+      ...casedLine('route', palette.route, 5),
+      {
+        id: 'route-arrows',
+        type: 'symbol',
+        source: 'route',
+        layout: {
+          'symbol-placement': 'line',
+          'symbol-spacing': 90,
+          'icon-image': `${theme}-arrow`,
+          'icon-size': byZoom([10, 0.6], [16, 1]),
+          'icon-padding': 14,
+        },
+      },
+    ],
+    track: casedLine('track', palette.position, 3),
+    pins: [dot('pins', palette.trail, 6)],
+    pois: [
+      {
+        id: 'pois',
+        type: 'symbol',
+        source: 'pois',
+        layout: {
+          'icon-image': ['concat', `${theme}-badge-`, ['get', 'kind']],
+          'text-field': ['get', 'name'],
+          'text-font': [FONTS.bold],
+          'text-size': 12.5,
+          'text-anchor': 'top',
+          'text-offset': [0, 1.1],
+          'text-optional': true,
+        },
+        paint: lettering(palette, palette.text),
+      },
+    ],
+    marker: [dot('marker', palette.route, 7)],
+    position: [
+      {
+        id: 'position-glow',
+        type: 'circle',
+        source: 'position',
+        paint: { 'circle-color': palette.position, 'circle-radius': 20, 'circle-opacity': 0.18 },
+      },
+      dot('position', palette.position, 8),
+    ],
+  };
+}

@@ -1,0 +1,64 @@
+import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { Units } from '@switchback/core';
+import { contourLayers } from './layers/contours';
+import { groundLayers, reliefLayer, waterLayers } from './layers/ground';
+import { labelLayers } from './layers/labels';
+import { wayLayers } from './layers/ways';
+import { type MapTheme, PALETTES } from './palette';
+import { ATTRIBUTION, TERRAIN_TILE_PX, TILE_SETS, type TileSet, type TileSetInfo } from './schema';
+
+export interface StyleOptions {
+  theme: MapTheme;
+  units: Units;
+  /** The absolute address of the API. */
+  apiUrl: string;
+  /** The server's `mapVersion`. */
+  version?: string | undefined;
+  /** With the key that opens their tiles, the map gains contours and detailed relief. */
+  topoKey?: string | undefined;
+}
+
+/** The style for both MapLibre GL JS and MapLibre Native. */
+export function buildStyle({
+  theme,
+  units,
+  apiUrl,
+  version = '',
+  topoKey,
+}: StyleOptions): StyleSpecification {
+  const palette = PALETTES[theme];
+  const topo = topoKey !== undefined;
+  const tilesOf = (set: TileSet): { tiles: string[]; minzoom: number; maxzoom: number } => {
+    const { minZoom, maxZoom, feature }: TileSetInfo = TILE_SETS[set];
+    const key = feature && topo ? `&key=${topoKey}` : '';
+    return {
+      tiles: [`${apiUrl}/tiles/${set}/{z}/{x}/{y}?v=${version}${key}`],
+      minzoom: minZoom,
+      maxzoom: maxZoom,
+    };
+  };
+  return {
+    version: 8,
+    glyphs: `${apiUrl}/map/glyphs/{fontstack}/{range}.pbf`,
+    sprite: `${apiUrl}/map/sprites/icons`,
+    sources: {
+      world: { type: 'vector', ...tilesOf('world') },
+      map: { type: 'vector', attribution: ATTRIBUTION, ...tilesOf('map') },
+      relief: {
+        type: 'raster-dem',
+        encoding: 'terrarium',
+        tileSize: TERRAIN_TILE_PX,
+        ...tilesOf(topo ? 'terrain' : 'relief'),
+      },
+      ...(topo && { contours: { type: 'vector', ...tilesOf('contours') } }),
+    },
+    layers: [
+      ...groundLayers(palette),
+      reliefLayer(palette, topo),
+      ...(topo ? contourLayers(palette, units) : []),
+      ...waterLayers(palette),
+      ...wayLayers(palette),
+      ...labelLayers(palette, theme, units),
+    ],
+  };
+}
