@@ -69,9 +69,9 @@ const activitySummary = z.object({
   gainM: z.number().nullable().describe('Null when the track has no heights.'),
   movingSec: z.number().int(),
   elapsedSec: z.number().int(),
-  outline: z
-    .string()
-    .describe('The simplified track as an encoded polyline, as far as the caller may see it.'),
+  outlines: z
+    .array(z.string())
+    .describe('An encoded polyline for each unbroken run of the track, as far as the caller may see it.'),
 });
 export type ActivitySummary = z.infer<typeof activitySummary>;
 

@@ -1,3 +1,4 @@
+import { simplifyLine } from './line';
 import type { Position } from './sphere';
 
 const STEPS_PER_DEGREE = 1e5;
@@ -41,4 +42,15 @@ export function decodePolyline(text: string): Position[] {
     line.push([lon / STEPS_PER_DEGREE, lat / STEPS_PER_DEGREE]);
   }
   return line;
+}
+
+/** An outline strays from its line by at most this share of the outing's length, or by the floor below. */
+const OUTLINE_TOLERANCE = 1 / 800;
+const MIN_OUTLINE_TOLERANCE_M = 4;
+
+/** A line with just enough points for a thumbnail or an overview map, encoded. */
+export function outlineOf(line: readonly Position[], outingLengthM: number): string {
+  return encodePolyline(
+    simplifyLine(line, Math.max(MIN_OUTLINE_TOLERANCE_M, outingLengthM * OUTLINE_TOLERANCE)),
+  );
 }

@@ -1,3 +1,4 @@
 export * from './activity';
 export { isUsableFix, MAX_ACCURACY_M } from './fix-filter';
 export * from './recording';
+export * from './summary';

@@ -1,12 +1,4 @@
-import {
-  type Bbox,
-  bboxOfLine,
-  distancesAlongM,
-  encodePolyline,
-  type Position,
-  positionAlong,
-  simplifyLine,
-} from '../geo';
+import { type Bbox, bboxOfLine, distancesAlongM, outlineOf, type Position, positionAlong } from '../geo';
 import type { TrailFacts } from '../trail';
 
 /** What lets a list draw a trail without its full line. */
@@ -42,9 +34,6 @@ export interface TrailSummary extends Pick<TrailFacts, ListedFact>, TrailSketch 
 }
 
 const PROFILE_STEPS = 24;
-/** An outline strays from its line by at most this share of the length, or by the floor below. */
-const OUTLINE_TOLERANCE = 1 / 800;
-const MIN_OUTLINE_TOLERANCE_M = 4;
 
 export function sketchOf(line: readonly Position[]): TrailSketch {
   const alongM = distancesAlongM(line);
@@ -55,9 +44,7 @@ export function sketchOf(line: readonly Position[]): TrailSketch {
   );
   return {
     bbox: bboxOfLine(line),
-    outline: encodePolyline(
-      simplifyLine(line, Math.max(MIN_OUTLINE_TOLERANCE_M, lengthM * OUTLINE_TOLERANCE)),
-    ),
+    outline: outlineOf(line, lengthM),
     profile: heights.every((ele) => ele !== undefined) ? heights.map(Math.round) : [],
   };
 }

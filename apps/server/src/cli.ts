@@ -1,0 +1,17 @@
+import { Command } from 'commander';
+import { regionCommand } from './commands/region';
+import { serveCommand } from './commands/serve';
+import { userCommand } from './commands/user';
+
+const program = new Command('switchback')
+  .description('Find a trail, follow it, record it.')
+  .addCommand(serveCommand)
+  .addCommand(regionCommand)
+  .addCommand(userCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  process.stderr.write(`error: ${error instanceof Error ? error.message : String(error)}\n`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,35 @@
+import { join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { Command } from 'commander';
+import { openDatabase } from '../database';
+import { readSettings } from '../settings';
+import type { Store } from '../store';
+
+// This code runs as a bundle in dist/server.
+const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const WEB_DIR = join(ROOT, 'dist/web');
+export const MAP_ASSETS_DIR = join(ROOT, 'packages/cartography/assets');
+
+export interface StoreOptions {
+  data?: string;
+  demo?: boolean;
+}
+
+export function storeCommand(name: string): Command {
+  return new Command(name)
+    .option('--data <dir>', 'the data folder (default: data/live, or data/demo with --demo)')
+    .option('--demo', 'use the demo: a sample island and one-tap accounts');
+}
+
+export async function withStore(options: StoreOptions, work: (store: Store) => Promise<void>): Promise<void> {
+  const settings = readSettings(process.env);
+  const dataDir = resolve(
+    options.data ?? settings.SWITCHBACK_DATA ?? join('data', options.demo ? 'demo' : 'live'),
+  );
+  const db = await openDatabase(dataDir, settings.DATABASE_URL);
+  try {
+    await work({ db, dataDir });
+  } finally {
+    await db.destroy();
+  }
+}

@@ -1,0 +1,93 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { type AddressInfo, createServer, isIPv6 } from 'node:net';
+import { join, resolve } from 'node:path';
+import { InvalidArgumentError } from 'commander';
+import { hasSampleIsland, importSampleIsland, refuseMixedAccounts } from '../features/demo';
+import { importRegion, isImported, regionNameOf } from '../features/regions';
+import { readSettings } from '../settings';
+import type { Store } from '../store';
+import { MAP_ASSETS_DIR, storeCommand, type StoreOptions, WEB_DIR, withStore } from './environment';
+import { printProgress } from './output';
+import { showProgress } from './progress';
+import { DEM_OPTION, describeImport } from './region';
+
+interface ServeOptions extends StoreOptions {
+  port: number;
+  host: string;
+  region?: string;
+  dem?: string;
+}
+
+const DEFAULT_PORT = 4600;
+
+function parsePort(text: string): number {
+  if (!/^\d+$/.test(text) || Number(text) > 65_535)
+    throw new InvalidArgumentError('Give a number from 0 to 65535.');
+  return Number(text);
+}
+
+/** Finds out before a long import, not after it. */
+async function requireFreePort({ port, host }: ServeOptions): Promise<void> {
+  const probe = createServer().listen(port, host);
+  try {
+    await once(probe, 'listening');
+  } catch (cause) {
+    if ((cause as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw cause;
+    throw new Error(
+      `Port ${port} is in use. Stop the program that has it, or choose another with --port ${port + 1}.`,
+      { cause },
+    );
+  }
+  await once(probe.close(), 'close');
+}
+
+async function prepareRegions(store: Store, { demo, region, dem }: ServeOptions): Promise<void> {
+  if (region) {
+    const request = { name: regionNameOf(region), sources: [region], elevationPath: dem };
+    if (!(await isImported(store, request))) {
+      printProgress(`Importing ${request.name}…`);
+      printProgress(
+        describeImport(request.name, await importRegion(store, { ...request, onProgress: showProgress() })),
+      );
+    }
+  }
+  if (demo && !(await hasSampleIsland(store))) {
+    printProgress('Making the sample island…');
+    await importSampleIsland(store, { onProgress: showProgress() });
+  }
+}
+
+async function serve(store: Store, options: ServeOptions): Promise<void> {
+  const { host, port, demo = false } = options;
+  await refuseMixedAccounts(store.db, demo);
+  await prepareRegions(store, options);
+
+  const settings = readSettings(process.env);
+  const webDir = resolve(settings.SWITCHBACK_WEB_DIR ?? WEB_DIR);
+  if (!existsSync(join(webDir, 'index.html')))
+    printProgress('Serving the API alone. For the app too, run "npm run build".');
+  const { createApp } = await import('../app');
+  const app = await createApp(store, { settings, demo, mapAssetsDir: MAP_ASSETS_DIR, webDir });
+  try {
+    await app.listen({ port, host });
+    const address = `${isIPv6(host) ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
+    process.stdout.write(`Switchback is running at http://${address}\n`);
+    await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  } finally {
+    await app.close();
+  }
+}
+
+export const serveCommand = storeCommand('serve')
+  .description('serve the API and the app')
+  .option('--port <number>', 'the port, or 0 for any free one', parsePort, DEFAULT_PORT)
+  .option('--host <address>', 'the address to listen on', '127.0.0.1')
+  .option('--region <source>', 'import this extract first, unless it is unchanged')
+  .option(...DEM_OPTION)
+  .action(async (options: ServeOptions) => {
+    if (options.dem && !options.region)
+      throw new Error('--dem gives the elevation of a --region. Name the region too.');
+    await requireFreePort(options);
+    await withStore(options, (store) => serve(store, options));
+  });

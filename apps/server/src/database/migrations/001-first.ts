@@ -1,0 +1,110 @@
+import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+
+type Column = ColumnDefinitionBuilder;
+
+const key = (column: Column): Column => column.primaryKey().notNull();
+const required = (column: Column): Column => column.notNull();
+const ownedBy = (owner: string) => (column: Column) => column.notNull().references(owner).onDelete('cascade');
+
+export async function up(db: Kysely<{ catalog: { revision: number } }>): Promise<void> {
+  const { schema } = db;
+  const statements = [
+    schema
+      .createTable('users')
+      .addColumn('id', 'text', key)
+      .addColumn('email', 'text', (column) => column.notNull().unique())
+      .addColumn('passwordHash', 'text')
+      .addColumn('displayName', 'text', required)
+      .addColumn('units', 'text', required)
+      .addColumn('defaultPrivacy', 'text', required)
+      .addColumn('tier', 'text', required)
+      .addColumn('tierExpiresAt', 'bigint')
+      .addColumn('role', 'text', required)
+      .addColumn('demo', 'integer', required)
+      .addColumn('createdAt', 'bigint', required),
+    schema
+      .createTable('sessions')
+      .addColumn('id', 'text', key)
+      .addColumn('userId', 'text', ownedBy('users.id'))
+      .addColumn('generation', 'integer', required)
+      .addColumn('expiresAt', 'bigint', required),
+    schema.createIndex('sessionsByUser').on('sessions').column('userId'),
+
+    schema.createTable('catalog').addColumn('revision', 'bigint', required),
+    schema
+      .createTable('regions')
+      .addColumn('name', 'text', key)
+      .addColumn('title', 'text', required)
+      .addColumn('folder', 'text', required)
+      .addColumn('bbox', 'text', required)
+      .addColumn('trailCount', 'integer', required)
+      .addColumn('fingerprint', 'text', required)
+      .addColumn('sample', 'integer', required)
+      .addColumn('importedAt', 'bigint', required),
+    schema
+      .createTable('trails')
+      .addColumn('id', 'text', key)
+      .addColumn('status', 'text', required)
+      .addColumn('vanished', 'integer', required)
+      .addColumn('sample', 'integer', required)
+      .addColumn('authorId', 'text', (column) => column.references('users.id').onDelete('set null'))
+      .addColumn('ratingAvg', 'double precision')
+      .addColumn('ratingCount', 'integer', required)
+      .addColumn('revision', 'bigint', required)
+      .addColumn('summary', 'text', required)
+      .addColumn('detail', 'text', required),
+    schema.createIndex('trailsByRevision').on('trails').columns(['revision', 'id']),
+    schema
+      .createTable('regionTrails')
+      .addColumn('regionName', 'text', ownedBy('regions.name'))
+      .addColumn('trailId', 'text', ownedBy('trails.id'))
+      .addPrimaryKeyConstraint('regionTrailsKey', ['regionName', 'trailId']),
+    schema.createIndex('regionTrailsByTrail').on('regionTrails').column('trailId'),
+    schema
+      .createTable('places')
+      .addColumn('regionName', 'text', ownedBy('regions.name'))
+      .addColumn('id', 'text', required)
+      .addColumn('name', 'text', required)
+      .addColumn('areaName', 'text', required)
+      .addColumn('foldedName', 'text', required)
+      .addColumn('foldedArea', 'text', required)
+      .addColumn('kind', 'text', required)
+      .addColumn('importance', 'double precision', required)
+      .addColumn('lon', 'double precision', required)
+      .addColumn('lat', 'double precision', required)
+      .addColumn('eleM', 'double precision')
+      .addPrimaryKeyConstraint('placesKey', ['regionName', 'id']),
+
+    schema
+      .createTable('favorites')
+      .addColumn('userId', 'text', ownedBy('users.id'))
+      .addColumn('trailId', 'text', ownedBy('trails.id'))
+      .addColumn('createdAt', 'bigint', required)
+      .addPrimaryKeyConstraint('favoritesKey', ['userId', 'trailId']),
+    schema
+      .createTable('activities')
+      .addColumn('id', 'text', key)
+      .addColumn('userId', 'text', ownedBy('users.id'))
+      .addColumn('trailId', 'text', (column) => column.references('trails.id').onDelete('set null'))
+      .addColumn('type', 'text', required)
+      .addColumn('title', 'text', required)
+      .addColumn('privacy', 'text', required)
+      .addColumn('startedAt', 'bigint', required)
+      .addColumn('endedAt', 'bigint', required)
+      .addColumn('timeZone', 'text')
+      .addColumn('simulated', 'integer', required)
+      .addColumn('distanceM', 'double precision', required)
+      .addColumn('gainM', 'double precision')
+      .addColumn('movingSec', 'bigint', required)
+      .addColumn('elapsedSec', 'bigint', required)
+      .addColumn('outlines', 'text', required),
+    schema.createIndex('activitiesByUser').on('activities').columns(['userId', 'startedAt', 'id']),
+    schema
+      .createTable('activityTracks')
+      .addColumn('activityId', 'text', (column) => ownedBy('activities.id')(column).primaryKey())
+      // SQLite stores bytes as they are in a column of any type name.
+      .addColumn('track', 'bytea', required),
+  ];
+  for (const statement of statements) await statement.execute();
+  await db.insertInto('catalog').values({ revision: 0 }).execute();
+}

@@ -1,0 +1,13 @@
+import { type Dialect, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+const CONNECT_TIMEOUT_MS = 5000;
+
+export function postgresDialect(connectionString: string): Dialect {
+  // Our 64-bit columns hold times and counts, which a number holds exactly.
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  // The pool replaces an idle connection that breaks. Without a listener, the event would end the process.
+  pool.on('error', () => undefined);
+  return new PostgresDialect({ pool });
+}

@@ -1,0 +1,105 @@
+import type { Role } from '@switchback/api';
+import type { ActivityType, PlaceKind, Privacy, Tier, TrailStatus, Units } from '@switchback/core';
+import type { Kysely } from 'kysely';
+
+// Only what SQLite and PostgreSQL share: times are epoch milliseconds, and documents are JSON text.
+
+type Flag = 0 | 1;
+
+export interface UserRow {
+  id: string;
+  email: string;
+  /** Null for the demo's one-tap accounts, which no password opens. */
+  passwordHash: string | null;
+  displayName: string;
+  units: Units;
+  defaultPrivacy: Privacy;
+  tier: Tier;
+  tierExpiresAt: number | null;
+  role: Role;
+  demo: Flag;
+  createdAt: number;
+}
+
+interface SessionRow {
+  id: string;
+  userId: string;
+  /** How many times its refresh token has been traded for the next. */
+  generation: number;
+  expiresAt: number;
+}
+
+export interface RegionRow {
+  name: string;
+  title: string;
+  folder: string;
+  bbox: string;
+  trailCount: number;
+  /** Tells whether the files it was made from have changed. */
+  fingerprint: string;
+  sample: Flag;
+  importedAt: number;
+}
+
+export interface TrailRow {
+  id: string;
+  status: TrailStatus;
+  /** Set when no region holds the trail any more. The row stays for the favourites and activities that name it. */
+  vanished: Flag;
+  sample: Flag;
+  authorId: string | null;
+  ratingAvg: number | null;
+  ratingCount: number;
+  /** The catalog's revision when the row last changed. */
+  revision: number;
+  summary: string;
+  detail: string;
+}
+
+interface PlaceRow {
+  regionName: string;
+  id: string;
+  name: string;
+  areaName: string;
+  foldedName: string;
+  foldedArea: string;
+  kind: PlaceKind;
+  importance: number;
+  lon: number;
+  lat: number;
+  eleM: number | null;
+}
+
+export interface ActivityRow {
+  id: string;
+  userId: string;
+  trailId: string | null;
+  type: ActivityType;
+  title: string;
+  privacy: Privacy;
+  startedAt: number;
+  endedAt: number;
+  timeZone: string | null;
+  simulated: Flag;
+  distanceM: number;
+  gainM: number | null;
+  movingSec: number;
+  elapsedSec: number;
+  outlines: string;
+}
+
+export interface Tables {
+  users: UserRow;
+  sessions: SessionRow;
+  catalog: { revision: number };
+  regions: RegionRow;
+  trails: TrailRow;
+  regionTrails: { regionName: string; trailId: string };
+  places: PlaceRow;
+  favorites: { userId: string; trailId: string; createdAt: number };
+  activities: ActivityRow;
+  /** Gzipped JSON, apart from its activity so that lists never read it. */
+  activityTracks: { activityId: string; track: Buffer };
+}
+
+export type Database = Kysely<Tables>;

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from '@switchback/api';
+import { activeTier, DEFAULT_PRIVACY } from '@switchback/core';
+import type { Database, UserRow } from '../../database';
+
+export function toUser({ passwordHash, demo, ...row }: UserRow): User {
+  const tierExpiresAt = row.tierExpiresAt === null ? null : new Date(row.tierExpiresAt).toISOString();
+  return {
+    ...row,
+    avatarUrl: null,
+    tier: activeTier({ tier: row.tier, tierExpiresAt }, Date.now()),
+    tierExpiresAt,
+    createdAt: new Date(row.createdAt).toISOString(),
+  };
+}
+
+export function findUserRow(db: Database, by: 'id' | 'email', value: string): Promise<UserRow | undefined> {
+  return db.selectFrom('users').selectAll().where(by, '=', value).executeTakeFirst();
+}
+
+export async function findUser(db: Database, by: 'id' | 'email', value: string): Promise<User | null> {
+  const row = await findUserRow(db, by, value);
+  return row ? toUser(row) : null;
+}
+
+type NewUser = Pick<UserRow, 'email' | 'displayName' | 'passwordHash' | 'demo'> &
+  Partial<Pick<UserRow, 'units' | 'tier' | 'role'>>;
+
+/** Resolves to null when the email already has an account. */
+export async function createUser(
+  db: Database,
+  { units = 'metric', tier = 'free', role = 'member', ...given }: NewUser,
+): Promise<User | null> {
+  const row = await db
+    .insertInto('users')
+    .values({
+      ...given,
+      units,
+      tier,
+      role,
+      id: randomUUID(),
+      defaultPrivacy: DEFAULT_PRIVACY,
+      createdAt: Date.now(),
+    })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  return row ? toUser(row) : null;
+}
+
+type UserChanges = Partial<
+  Pick<UserRow, 'displayName' | 'units' | 'defaultPrivacy' | 'tier' | 'tierExpiresAt' | 'role'>
+>;
+
+export async function updateUser(db: Database, user: User, changes: UserChanges): Promise<User> {
+  if (Object.keys(changes).length === 0) return user;
+  return toUser(
+    await db
+      .updateTable('users')
+      .set(changes)
+      .where('id', '=', user.id)
+      .returningAll()
+      .executeTakeFirstOrThrow(),
+  );
+}
+
+export async function hasAccounts(db: Database, kind: 'demo' | 'real'): Promise<boolean> {
+  const row = await db
+    .selectFrom('users')
+    .select('id')
+    .where('demo', '=', kind === 'demo' ? 1 : 0)
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}

@@ -1,0 +1,2 @@
+export { mapRoutes } from './routes';
+export { ServedMap } from './served-map';

@@ -1,0 +1,42 @@
+import { createHash } from 'node:crypto';
+import type { Meta } from '@switchback/api';
+import { TileStore } from '@switchback/atlas';
+import type { Bbox } from '@switchback/core';
+import type { Store } from '../../store';
+import { listRegions, regionDir } from '../regions';
+
+/** Requests that began on a replaced version of the map get this long to finish. */
+const HANDOVER_MS = 10_000;
+
+/** The regions in service, and their tiles. */
+export class ServedMap {
+  readonly #store: Store;
+  tiles = new TileStore();
+  contents: Pick<Meta, 'home' | 'regions' | 'mapVersion'> = { home: null, regions: [], mapVersion: '' };
+
+  constructor(store: Store) {
+    this.#store = store;
+  }
+
+  async reload(): Promise<void> {
+    const rows = await listRegions(this.#store.db);
+    const folders = rows.map(({ folder }) => folder);
+    const mapVersion = createHash('sha1').update(folders.join()).digest('hex').slice(0, 10);
+    if (mapVersion === this.contents.mapVersion) return;
+
+    const replaced = this.tiles;
+    this.tiles = await TileStore.open(folders.map((folder) => regionDir(this.#store.dataDir, folder)));
+    const regions = rows.map(({ title, bbox, trailCount, sample }) => ({
+      name: title,
+      bbox: JSON.parse(bbox) as Bbox,
+      trailCount,
+      sample: sample === 1,
+    }));
+    this.contents = { home: regions[0] ?? null, regions, mapVersion };
+    setTimeout(() => void replaced.close(), HANDOVER_MS).unref();
+  }
+
+  close(): Promise<void> {
+    return this.tiles.close();
+  }
+}

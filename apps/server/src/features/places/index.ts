@@ -1,0 +1,2 @@
+export { replacePlaces } from './queries';
+export { placeRoutes } from './routes';

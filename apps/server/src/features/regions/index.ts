@@ -1,0 +1,3 @@
+export { findRegion, listRegions } from './catalog';
+export { regionDir } from './folders';
+export { importRegion, isImported, type RegionImport, regionNameOf, removeRegion } from './import';

@@ -1,0 +1,8 @@
+import { endpoints } from '@switchback/api';
+import type { Database } from '../../database';
+import type { Router } from '../../http';
+import { getTrail } from './queries';
+
+export function trailRoutes(router: Router, db: Database): void {
+  router.json(endpoints.getTrail, ({ params }) => getTrail(db, params.id));
+}

@@ -1,0 +1,46 @@
+import type { Trail } from '@switchback/api';
+import { sketchOf, type TrailFacts, type TrailSummary } from '@switchback/core';
+import type { TrailRow } from '../../database';
+
+type StoredSummary = Omit<TrailSummary, 'id' | 'ratingAvg' | 'ratingCount'>;
+type StoredDetail = Omit<TrailFacts, keyof StoredSummary>;
+
+/** A trail is stored as two documents, so that lists and search never read its full line. */
+export function toDocuments(facts: TrailFacts): Pick<TrailRow, 'summary' | 'detail'> {
+  const { geometry, lossM, description, warnings, flagReasons, surfaces, pois, junctions, ...listed } = facts;
+  const summary: StoredSummary = { ...listed, ...sketchOf(geometry.coordinates) };
+  const detail: StoredDetail = {
+    geometry,
+    lossM,
+    description,
+    warnings,
+    flagReasons,
+    surfaces,
+    pois,
+    junctions,
+  };
+  return { summary: JSON.stringify(summary), detail: JSON.stringify(detail) };
+}
+
+export const SUMMARY_COLUMNS = ['trails.id', 'summary', 'ratingAvg', 'ratingCount'] as const;
+
+export function toSummary({
+  id,
+  summary,
+  ratingAvg,
+  ratingCount,
+}: Pick<TrailRow, 'id' | 'summary' | 'ratingAvg' | 'ratingCount'>): TrailSummary {
+  return { id, ...(JSON.parse(summary) as StoredSummary), ratingAvg, ratingCount };
+}
+
+export function toTrail(row: TrailRow): Trail {
+  const detail = JSON.parse(row.detail) as StoredDetail;
+  return {
+    ...toSummary(row),
+    ...detail,
+    pois: detail.pois.map((poi) => ({ ...poi, trailId: row.id })),
+    authorId: row.authorId,
+    status: row.status,
+    sample: row.sample === 1,
+  };
+}

@@ -1,0 +1,30 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal } from './refusals';
+
+const MAX_FIELDS_REPORTED = 10;
+
+function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.validation) {
+    const faults = error.validation
+      .slice(0, MAX_FIELDS_REPORTED)
+      .map(({ instancePath, message }): [string, string] => [
+        instancePath.slice(1).replaceAll('/', '.') || (error.validationContext ?? 'request'),
+        message ?? 'Invalid',
+      ]);
+    return new Refusal(400, faults[0]!.join(': '), { fields: Object.fromEntries(faults) });
+  }
+  if (error.statusCode && error.statusCode < 500) return new Refusal(error.statusCode, error.message);
+  request.log.error(error);
+  return new Refusal(500, 'Something went wrong on the server. Try again in a moment.');
+}
+
+export function replyWithProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { problem } = refusalFor(error, request);
+  if (problem.status === 401) reply.header('www-authenticate', 'Bearer');
+  reply
+    .status(problem.status)
+    .header('cache-control', 'no-store')
+    .type('application/problem+json')
+    .send(problem);
+}

@@ -1,0 +1,120 @@
+import { type Endpoint, problem, type ReplyOf, type User } from '@switchback/api';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
+import { z } from 'zod';
+import { signInNeeded } from './refusals';
+
+/** Resolves to the member whom an access token belongs to, or to null when it is not valid. */
+export type Authenticate = (accessToken: string) => Promise<User | null>;
+
+type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+
+export interface Call<E extends Endpoint> {
+  params: Parsed<E['params']>;
+  query: Parsed<E['query']>;
+  body: Parsed<E['body']>;
+  user: { open: null; viewer: User | null; member: User }[E['access']];
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+type Limits = Pick<RouteShorthandOptions, 'bodyLimit' | 'config'>;
+
+export interface File {
+  bytes: Uint8Array;
+  contentType: string;
+  contentEncoding?: string | undefined;
+  cacheControl: string;
+}
+
+export interface Router {
+  /** Serves an endpoint of the contract, after checking its access rule and its schemas. */
+  json: <E extends Endpoint>(
+    endpoint: E,
+    handler: (call: Call<E>) => Promise<ReplyOf<E, void>> | ReplyOf<E, void>,
+    limits?: Limits,
+  ) => void;
+  /** Serves bytes, or 204 when the handler has none. */
+  file: <E extends Endpoint>(
+    endpoint: E,
+    handler: (call: Call<E>) => Promise<File | null>,
+    limits?: Limits,
+  ) => void;
+}
+
+const nothing = z.undefined().describe('Done, or nothing there.');
+const problems = {
+  description: 'A refusal or a failure.',
+  content: { 'application/problem+json': { schema: problem } },
+};
+const SECURITY: Record<Endpoint['access'], Record<string, string[]>[]> = {
+  open: [],
+  viewer: [{}, { bearer: [] }],
+  member: [{ bearer: [] }],
+};
+
+export function createRouter(api: FastifyInstance, authenticate: Authenticate): Router {
+  api.decorateRequest('user', null);
+
+  async function userOf({ headers }: FastifyRequest, access: 'viewer' | 'member'): Promise<User | null> {
+    if (access === 'viewer' && !headers.authorization) return null;
+    const token = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+    const user = token && (await authenticate(token));
+    if (!user) throw signInNeeded();
+    return user;
+  }
+
+  function add<E extends Endpoint>(
+    endpoint: E,
+    replies: object,
+    limits: Limits | undefined,
+    answer: (call: Call<E>) => Promise<unknown>,
+  ): void {
+    const { method, path, summary, access, params, query, body } = endpoint;
+    api.route({
+      ...limits,
+      method,
+      url: path,
+      schema: {
+        summary,
+        security: SECURITY[access],
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        response: { ...replies, default: problems },
+      },
+      // Before the body is read, so that only members can make the server take in a large one.
+      preParsing:
+        access === 'open'
+          ? []
+          : async (request) => request.setDecorator('user', await userOf(request, access)),
+      handler: (request, reply) => {
+        const { params, query, body } = request;
+        return answer({ params, query, body, user: request.getDecorator('user'), request, reply } as Call<E>);
+      },
+    });
+  }
+
+  return {
+    json(endpoint, handler, limits) {
+      add(endpoint, endpoint.reply ? { 200: endpoint.reply } : { 204: nothing }, limits, async (call) => {
+        const result = await handler(call);
+        return call.reply
+          .status(endpoint.reply ? 200 : 204)
+          .header('cache-control', 'no-store')
+          .send(result);
+      });
+    },
+    file(endpoint, handler, limits) {
+      add(endpoint, { 200: z.string().meta({ format: 'binary' }), 204: nothing }, limits, async (call) => {
+        const file = await handler(call);
+        if (!file) return call.reply.status(204).send();
+        if (file.contentEncoding) call.reply.header('content-encoding', file.contentEncoding);
+        const { buffer, byteOffset, byteLength } = file.bytes;
+        return call.reply
+          .type(file.contentType)
+          .header('cache-control', file.cacheControl)
+          .send(Buffer.from(buffer, byteOffset, byteLength));
+      });
+    },
+  };
+}

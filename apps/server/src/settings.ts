@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+const variables = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+  SWITCHBACK_DATA: z.string().optional(),
+  SWITCHBACK_RATE_LIMIT: z.enum(['on', 'off'], 'must be on or off').default('on'),
+  SWITCHBACK_ACCESS_TOKEN_SEC: z.coerce
+    .number('must be a number of seconds')
+    .int()
+    .min(1)
+    .max(3600)
+    .default(900),
+  SWITCHBACK_LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
+    .default('warn'),
+  SWITCHBACK_WEB_DIR: z.string().optional(),
+});
+
+export type Settings = z.infer<typeof variables>;
+
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(env).filter(([, value]) => value !== '');
+  const result = variables.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  const { path, message } = result.error.issues[0]!;
+  throw new Error(`The setting ${String(path[0])} is wrong: ${message}.`);
+}
