@@ -82,7 +82,7 @@ export async function buildRegion({
 
   const paths = buildPaths(extract, elevation);
   const gazetteer = buildGazetteer(extract, elevation);
-  const { trails, leftOut } = buildTrails({ extract, paths, gazetteer, onProgress: stage('Trails') });
+  const { trails, leftOut } = buildTrails({ paths, gazetteer, onProgress: stage('Trails') });
   await writeArchive(archivePath(outDir, 'paths'), TileType.Unknown, bbox, graphTilesOf(paths.graph));
   await writeArchive(
     archivePath(outDir, 'map'),

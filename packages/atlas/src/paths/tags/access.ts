@@ -1,0 +1,71 @@
+import { Direction, type Travel, type WayKind } from '@switchback/core';
+import type { Tags } from '../../extract';
+import { isRoad } from './kind';
+
+const OPEN = new Set<string | undefined>([
+  'yes',
+  'designated',
+  'permissive',
+  'official',
+  'public',
+  'destination',
+]);
+const CLOSED = new Set<string | undefined>([
+  'no',
+  'private',
+  'military',
+  'customers',
+  'permit',
+  'discouraged',
+]);
+/** These keep out vehicles. Mappers put them on `access` without meaning walkers. */
+const WORK_TRAFFIC = new Set<string | undefined>([
+  'agricultural',
+  'forestry',
+  'agricultural;forestry',
+  'delivery',
+]);
+const NO_BIKES_BY_DEFAULT = new Set<WayKind>(['footway', 'sidewalk', 'steps', 'viaFerrata']);
+const NO_TRACE = new Set<string | undefined>(['horrible', 'no']);
+
+/** The most specific key decides: `foot=yes` opens a way with `access=private`, and `foot=no` closes any. */
+export function admitsWalkers(tags: Tags): boolean {
+  return !CLOSED.has(tags.foot ?? tags.access);
+}
+
+export const invitesBikes = (tags: Tags): boolean => OPEN.has(tags.bicycle);
+
+function admitsBikes(tags: Tags, kind: WayKind): boolean {
+  if (tags.bicycle !== undefined) return invitesBikes(tags);
+  const rule = tags.vehicle ?? tags.access;
+  const byDefault = !NO_BIKES_BY_DEFAULT.has(kind) || (tags.highway === 'cycleway' && kind === 'sidewalk');
+  return byDefault && tags.highway !== 'bridleway' && !CLOSED.has(rule);
+}
+
+function directionsOf(oneway: string | undefined): number {
+  if (oneway === 'yes' || oneway === 'true' || oneway === '1') return Direction.forward;
+  return oneway === '-1' ? Direction.backward : Direction.both;
+}
+
+export function accessOf(tags: Tags, kind: WayKind): Record<Travel, number> {
+  // A trodden line that nobody keeps up, or one that cannot be seen on the ground, is never suggested.
+  const unfit = tags.informal === 'yes' || NO_TRACE.has(tags.trail_visibility) || tags.golf !== undefined;
+  const forCarsOnly = tags.motorroad === 'yes';
+  if (unfit || forCarsOnly) return { foot: Direction.none, bike: Direction.none };
+  const contraflow = tags.cycleway?.startsWith('opposite') ? 'no' : undefined;
+  const oneway = tags.oneway ?? (tags.junction === 'roundabout' ? 'yes' : undefined);
+  return {
+    foot: admitsWalkers(tags)
+      ? directionsOf(tags['oneway:foot'] ?? (kind === 'viaFerrata' ? oneway : undefined))
+      : Direction.none,
+    bike: admitsBikes(tags, kind)
+      ? directionsOf(tags['oneway:bicycle'] ?? contraflow ?? oneway)
+      : Direction.none,
+  };
+}
+
+/** Whether anyone may come by car. */
+export function isDrivable(tags: Tags, kind: WayKind): boolean {
+  const rule = tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access;
+  return isRoad(kind) && !CLOSED.has(rule) && !WORK_TRAFFIC.has(rule);
+}

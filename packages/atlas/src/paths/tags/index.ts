@@ -1,0 +1,43 @@
+import type { Travel, Way } from '@switchback/core';
+import type { Tags } from '../../extract';
+import { accessOf, invitesBikes, isDrivable } from './access';
+import { type DogRule, dogRuleOf } from './dogs';
+import { bikeGradeOf, hikeGradeOf } from './grades';
+import { kindOf } from './kind';
+import { surfaceOf, type Wheels, wheelsOf } from './surface';
+
+export { admitsWalkers } from './access';
+export { type Barrier, barrierOf } from './barrier';
+export { type DogRule, dogRuleOf } from './dogs';
+export { taggedHeightM } from './height';
+
+/** A way with what the catalog needs to know of it beyond what the router does. */
+export interface MappedWay extends Way {
+  drivable: boolean;
+  /** Bikes are named as allowed, not just left unmentioned. */
+  invitesBikes: boolean;
+  wheels: Wheels;
+  dogs: DogRule;
+  /** Rungs or a ladder. */
+  climbing: boolean;
+}
+
+export function mappedWayOf(tags: Tags, marked: Record<Travel, boolean>): MappedWay | null {
+  const kind = kindOf(tags);
+  return (
+    kind && {
+      kind,
+      name: tags.name?.trim() || null,
+      surface: surfaceOf(tags, kind),
+      hikeGrade: hikeGradeOf(tags),
+      bikeGrade: bikeGradeOf(tags),
+      access: accessOf(tags, kind),
+      marked,
+      drivable: isDrivable(tags, kind),
+      invitesBikes: invitesBikes(tags),
+      wheels: wheelsOf(tags, kind),
+      dogs: dogRuleOf(tags),
+      climbing: tags.highway === 'ladder' || tags.ladder === 'yes' || tags.rungs === 'yes',
+    }
+  );
+}

@@ -1,0 +1,147 @@
+import type { Place, PoiType, Position } from '@switchback/core';
+import type { Elevation } from '../dem';
+import type { Extract } from '../extract';
+import { type DogRule, taggedHeightM } from '../paths';
+import { Districts, isDistrict } from './districts';
+import { type Feature, featuresOf, isNotable } from './features';
+import {
+  isLocality,
+  landmarkKindOf,
+  settlementKindOf,
+  SETTLEMENTS,
+  type TrailheadKind,
+  trailheadKindOf,
+} from './kinds';
+import { type Near, Nearby } from './nearby';
+import { placesOf } from './search-places';
+
+export interface Landmark extends Pick<Feature, 'id' | 'position' | 'outline' | 'sizeM'> {
+  type: PoiType;
+  name: string;
+  isNamed: boolean;
+  /** It has a Wikipedia or Wikidata entry. */
+  isNotable: boolean;
+  eleM: number | null;
+}
+
+export interface Trailhead {
+  kind: TrailheadKind;
+  position: Position;
+}
+
+/** What is where in a region, and what people call it. */
+export interface Gazetteer {
+  /** The country or district that the extract is of. */
+  title: string | null;
+  places: Place[];
+  landmarks: ReadonlyMap<string, Landmark>;
+  trailheads: Trailhead[];
+  landmarksNear: (position: Position, radiusM: number) => Near<Landmark>[];
+  namesNear: (position: Position, radiusM: number) => Near<string>[];
+  /** What someone would call the start of a walk here. */
+  nameAt: (position: Position) => string | null;
+  /** Where a trail is, from points along it. The first is its trailhead. */
+  areaNameOf: (positions: readonly Position[]) => string;
+  dogRuleAt: (position: Position) => DogRule;
+}
+
+const AT_TRAILHEAD_M = 150;
+const AT_LOCALITY_M = 500;
+const NEAR_SETTLEMENT_M = 2500;
+const AREA_SETTLEMENT_M = 15_000;
+const TITLE_SAMPLES = 200;
+/** Names such as "P3" and "Parking" say nothing of where they are. */
+const PARKING_WORDS =
+  /\b(trail ?head|parking( (lot|area))?|car park|lot|(wander)?parkplatz|parcheggio|aparcamiento|p ?\d*)\b/giu;
+
+function spotNameOf({ name, tags }: Feature): string | null {
+  const kind = trailheadKindOf(tags);
+  if (kind === null || kind === 'stop') return name;
+  const bare = name?.replace(PARKING_WORDS, '').replace(/^[\s\p{Pd},:]+|[\s\p{Pd},:]+$/gu, '') ?? '';
+  return bare.length > 2 ? bare.replace(/\s+/g, ' ') : null;
+}
+
+export function buildGazetteer(extract: Extract, elevation: Elevation): Gazetteer {
+  const features = featuresOf(
+    extract,
+    (tags) =>
+      !!(landmarkKindOf(tags) ?? trailheadKindOf(tags) ?? settlementKindOf(tags)) ||
+      isLocality(tags) ||
+      isDistrict(tags),
+  );
+  const heightOf = ({ tags, position: [lon, lat] }: Feature): number | null => {
+    const eleM = taggedHeightM(tags) ?? Math.round(elevation.metresAt(lon, lat));
+    return Number.isNaN(eleM) ? null : eleM;
+  };
+  const landmarks = features.flatMap((feature): Landmark[] => {
+    const { id, position, outline, sizeM } = feature;
+    const kind = landmarkKindOf(feature.tags);
+    const name = feature.name ?? kind?.plainName;
+    if (!kind || !name) return [];
+    const standing = { isNamed: feature.name !== null, isNotable: isNotable(feature) };
+    return [{ id, type: kind.type, name, position, outline, sizeM, eleM: heightOf(feature), ...standing }];
+  });
+  const trailheads = features.flatMap(({ tags, position }): Trailhead[] => {
+    const kind = trailheadKindOf(tags) ?? (/^(village|town)$/.test(tags.place ?? '') ? 'village' : null);
+    return kind ? [{ kind, position }] : [];
+  });
+
+  const districts = new Districts(features);
+  const named = features.filter(({ name, tags }) => name !== null && !isDistrict(tags));
+  const indexOf = (test: (feature: Feature) => unknown) =>
+    new Nearby(named.filter(test), ({ position }) => [position]);
+  const everything = indexOf(() => true);
+  const settlements = indexOf(({ tags }) => settlementKindOf(tags));
+  const startingPoints = indexOf((feature) => trailheadKindOf(feature.tags) && spotNameOf(feature));
+  const localities = indexOf(
+    ({ tags }) => isLocality(tags) || /^(summit|hut|lake|other)$/.test(landmarkKindOf(tags)?.type ?? ''),
+  );
+
+  /** The settlement with the best claim to a position. `reaches` is 1 at the edge of its usual size. */
+  const settlementAt = (position: Position, radiusM: number) =>
+    settlements
+      .within(position, radiusM)
+      .map(({ item, distanceM }) => ({
+        name: item.name!,
+        distanceM,
+        reaches: distanceM / SETTLEMENTS[settlementKindOf(item.tags)!].reachM,
+      }))
+      .sort((a, b) => a.reaches - b.reaches)[0];
+
+  const step = Math.ceil(named.length / TITLE_SAMPLES);
+  const title = districts.titleOf(named.filter((_, i) => i % step === 0).map(({ position }) => position));
+  const areaName = (...names: (string | null | undefined)[]): string =>
+    [...new Set(names.filter(Boolean))].join(', ');
+  const nearLandmarks = new Nearby(landmarks, ({ outline }) => outline);
+
+  return {
+    title,
+    places: placesOf(features, (feature, kind) => {
+      const { local, wider } = districts.namesAt(feature.position);
+      const near = kind in SETTLEMENTS ? null : settlementAt(feature.position, AREA_SETTLEMENT_M)?.name;
+      const names = [local ?? near, wider].filter((name) => name !== feature.name);
+      return { areaName: areaName(...names), eleM: kind === 'park' ? null : heightOf(feature) };
+    }),
+    landmarks: new Map(landmarks.map((landmark) => [landmark.id, landmark])),
+    trailheads,
+    landmarksNear: (position, radiusM) => nearLandmarks.within(position, radiusM),
+    namesNear: (position, radiusM) =>
+      everything.within(position, radiusM).map((near) => ({ ...near, item: near.item.name! })),
+    nameAt(position) {
+      const settlement = settlementAt(position, SETTLEMENTS.city.reachM);
+      if (settlement && settlement.reaches <= 1) return settlement.name;
+      const spot =
+        startingPoints.within(position, AT_TRAILHEAD_M)[0] ?? localities.within(position, AT_LOCALITY_M)[0];
+      if (spot) return spotNameOf(spot.item);
+      return settlement && settlement.distanceM <= NEAR_SETTLEMENT_M ? settlement.name : null;
+    },
+    areaNameOf(positions) {
+      const { local, wider } = districts.namesAt(positions[0]!);
+      return areaName(
+        districts.parkOf(positions) ?? local ?? settlementAt(positions[0]!, AREA_SETTLEMENT_M)?.name,
+        wider,
+      );
+    },
+    dogRuleAt: (position) => districts.dogRuleAt(position),
+  };
+}

@@ -1,0 +1,38 @@
+import { distanceM, padBbox, type Position, splitAtAntimeridian } from '@switchback/core';
+import Flatbush from 'flatbush';
+
+export interface Near<Item> {
+  item: Item;
+  /** The nearest of its positions. */
+  position: Position;
+  distanceM: number;
+}
+
+/** Finds things by distance. A thing may stand at many positions, as a lake does along its shore. */
+export class Nearby<Item> {
+  private readonly entries: { item: Item; position: Position }[];
+  private readonly index: Flatbush | null = null;
+
+  constructor(items: readonly Item[], positionsOf: (item: Item) => readonly Position[]) {
+    this.entries = items.flatMap((item) => positionsOf(item).map((position) => ({ item, position })));
+    if (this.entries.length === 0) return;
+    this.index = new Flatbush(this.entries.length);
+    for (const { position } of this.entries) this.index.add(position[0], position[1]);
+    this.index.finish();
+  }
+
+  /** Each thing once, nearest first. */
+  within(centre: Position, radiusM: number): Near<Item>[] {
+    const [lon, lat] = centre;
+    const nearest = new Map<Item, Near<Item>>();
+    for (const box of splitAtAntimeridian(padBbox([lon, lat, lon, lat], radiusM))) {
+      for (const entry of this.index?.search(...box) ?? []) {
+        const { item, position } = this.entries[entry]!;
+        const apartM = distanceM(centre, position);
+        if (apartM <= (nearest.get(item)?.distanceM ?? radiusM))
+          nearest.set(item, { item, position, distanceM: apartM });
+      }
+    }
+    return [...nearest.values()].sort((a, b) => a.distanceM - b.distanceM);
+  }
+}

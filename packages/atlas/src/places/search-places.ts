@@ -1,0 +1,50 @@
+import { distanceM, foldText, type Place, type PlaceKind } from '@switchback/core';
+import { type Feature, isNotable } from './features';
+import { isPark, landmarkKindOf, settlementKindOf, SETTLEMENTS } from './kinds';
+
+const IMPORTANCE: Record<PlaceKind, number> = {
+  city: SETTLEMENTS.city.importance,
+  town: SETTLEMENTS.town.importance,
+  village: SETTLEMENTS.village.importance,
+  hamlet: SETTLEMENTS.hamlet.importance,
+  park: 0.2,
+  summit: 0.2,
+  hut: 0.2,
+  lake: 0.15,
+};
+/** A node and an area of one name and kind this close are one place mapped twice. */
+const SAME_PLACE_M = 1500;
+
+function kindOf({ tags }: Feature): PlaceKind | null {
+  const type = landmarkKindOf(tags)?.type;
+  if (type === 'summit' || type === 'hut' || type === 'lake') return type;
+  return settlementKindOf(tags) ?? (isPark(tags) ? 'park' : null);
+}
+
+function importanceOf(feature: Feature, kind: PlaceKind): number {
+  // Ten million people, or a hundred kilometres of lake or park, earn all of the bonus for size.
+  const population = Number(feature.tags.population);
+  const size = population > 1 ? Math.log10(population) / 7 : Math.log10(1 + feature.sizeM / 1000) / 2;
+  return (
+    Math.round(100 * (IMPORTANCE[kind] + 0.15 * Math.min(1, size) + (isNotable(feature) ? 0.1 : 0))) / 100
+  );
+}
+
+/** The named settlements, summits, huts, lakes and parks, each once. */
+export function placesOf(
+  features: readonly Feature[],
+  locate: (feature: Feature, kind: PlaceKind) => Pick<Place, 'areaName' | 'eleM'>,
+): Place[] {
+  const namesakes = new Map<string, Feature[]>();
+  return features.flatMap((feature) => {
+    const { id, name, position } = feature;
+    const kind = kindOf(feature);
+    if (!kind || !name) return [];
+    const key = `${kind} ${foldText(name)}`;
+    const others = namesakes.get(key) ?? [];
+    if (others.some((other) => distanceM(other.position, position) < SAME_PLACE_M)) return [];
+    namesakes.set(key, [...others, feature]);
+    const [lon, lat] = position;
+    return [{ id, name, kind, lon, lat, importance: importanceOf(feature, kind), ...locate(feature, kind) }];
+  });
+}

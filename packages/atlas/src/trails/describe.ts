@@ -1,0 +1,94 @@
+import { type Poi, type PoiType, type Surface, SURFACES, type TrailFacts } from '@switchback/core';
+import type { Landmark } from '../places';
+import type { Candidate } from './candidate';
+
+/** What each kind of landmark adds to a trail's appeal. Those that add nothing go unmentioned too. */
+const WORTH: Partial<Record<PoiType, number>> = {
+  summit: 0.22,
+  waterfall: 0.2,
+  lake: 0.18,
+  hut: 0.12,
+  viewpoint: 0.1,
+  historic: 0.07,
+  photo: 0.05,
+};
+const MENTIONS = 3;
+const SURFACE_WORDS: Record<Exclude<Surface, 'unknown'>, string> = {
+  paved: 'paved ways',
+  gravel: 'gravel',
+  natural: 'natural ground',
+  rock: 'rock',
+};
+const list = new Intl.ListFormat('en-GB');
+
+export interface Story {
+  candidate: Candidate;
+  facts: Omit<TrailFacts, 'description' | 'appeal'>;
+  from: string | null;
+  to: string | null;
+  /** The landmarks passed that have names of their own. */
+  sights: (Poi & Pick<Landmark, 'isNotable'>)[];
+  streetShare: number;
+  markedShare: number;
+}
+
+function courseSentence({ candidate: { goal, forRunning, travel }, facts, from, to, sights }: Story): string {
+  const outing = travel === 'bike' ? 'ride' : forRunning ? 'run' : facts.activities[0]!;
+  const shape = { loop: 'A circular', outAndBack: 'An out-and-back', pointToPoint: 'A one-way' }[
+    facts.routeType
+  ];
+  const end = goal ? `${goal.type === 'summit' ? 'the summit of ' : ''}${goal.name}` : to !== from && to;
+  const chosen = sights
+    .filter(({ type, name }) => type in WORTH && ![goal?.name, from, to].includes(name))
+    .sort((a, b) => +b.isNotable - +a.isNotable || WORTH[b.type]! - WORTH[a.type]!)
+    .slice(0, MENTIONS)
+    .sort((a, b) => a.atM - b.atM);
+  const passed = list.format(new Set(chosen.map(({ name }) => name)));
+  return `${shape} ${outing}${from ? ` from ${from}` : ''}${end ? ` to ${end}` : ''}${passed && `, passing ${passed}`}.`;
+}
+
+function surfaceSentence({ surfaces }: Story['facts']): string {
+  if (surfaces.unknown > 0.5) return 'Most of the surface is not mapped.';
+  const [main, second] = SURFACES.filter((surface) => surface !== 'unknown').sort(
+    (a, b) => surfaces[b] - surfaces[a],
+  );
+  if (surfaces[main!] >= 0.98) return `All on ${SURFACE_WORDS[main!]}.`;
+  if (surfaces[main!] >= 0.65) return `Mostly on ${SURFACE_WORDS[main!]}.`;
+  return surfaces[second!] >= 0.15
+    ? `On a mix of ${SURFACE_WORDS[main!]} and ${SURFACE_WORDS[second!]}.`
+    : `Partly on ${SURFACE_WORDS[main!]}.`;
+}
+
+function originSentence({ candidate: { source, hasWalkIn }, markedShare }: Story): string {
+  if (source === 'generated') {
+    return `Generated from mapped paths${markedShare >= 0.8 ? ', most of them waymarked' : ''}, so it is not signed under this name.`;
+  }
+  const followed =
+    source === 'relation' ? 'It follows a waymarked route' : 'It follows the path of this name';
+  return `${followed}${hasWalkIn ? ', with a link added from the nearest trailhead' : ''}.`;
+}
+
+/** Holds no figures, since those are shown in the reader's own units. */
+export function describe(story: Story): string {
+  const streets = story.streetShare >= 0.25 ? ['Parts are along streets.'] : [];
+  return [courseSentence(story), surfaceSentence(story.facts), ...streets, originSentence(story)].join(' ');
+}
+
+const FULL_OUTING_M = 6000;
+
+export function appealOf({ candidate, facts, sights, streetShare, markedShare }: Story): number {
+  const kinds = [...new Set(facts.pois.map(({ type }) => type))];
+  const scenery = Math.min(
+    0.45,
+    kinds.reduce((sum, type) => sum + (WORTH[type] ?? 0), 0),
+  );
+  const appeal =
+    0.1 +
+    scenery +
+    (sights.some(({ isNotable, type }) => isNotable && type in WORTH) ? 0.1 : 0) +
+    (facts.routeType === 'loop' ? 0.1 : 0) +
+    (candidate.source === 'generated' ? 0 : 0.03) +
+    0.07 * markedShare +
+    0.15 * Math.min(1, facts.lengthM / FULL_OUTING_M);
+  return Math.round(100 * appeal * (1 - streetShare)) / 100;
+}

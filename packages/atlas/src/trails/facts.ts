@@ -1,0 +1,103 @@
+import {
+  type ActivityType,
+  arcOf,
+  costFactor,
+  isMountainous,
+  junctionsOf,
+  lineFactsOf,
+  PROFILES,
+  routeLengthM,
+} from '@switchback/core';
+import type { RegionTrail } from '../region/manifest';
+import type { Candidate, Land } from './candidate';
+import { appealOf, describe, type Story } from './describe';
+import { flagsOf } from './flags';
+import { interestsOf, poisAlong } from './pois';
+import { isStreet, lengthWhereM } from './routes';
+import { surfacesOf, type Survey } from './survey';
+
+/** With more than this share paved or on streets, and no mountain under it, an outing is a walk and not a hike. */
+const WALK_SHARE = 0.6;
+const WALK_STREET_SHARE = 0.35;
+const LONGEST_WALK_M = 12_000;
+const RUN = { leastM: 2000, grade: 0.25, hikeGrade: 2 };
+const LEAST_RIDE_M = 5000;
+const PARK_SAMPLES = 8;
+
+function mainActivityOf(
+  { travel, forRunning }: Candidate,
+  { shareOf, relief, ground }: Survey,
+): ActivityType {
+  if (travel === 'bike') return 'bike';
+  if (forRunning) return 'run';
+  const isPaved = shareOf((way) => way.surface === 'paved' || isStreet(way)) > WALK_SHARE;
+  const isRugged = ground.hikeGrade > 1 || (relief !== null && isMountainous(relief));
+  return (isPaved && !isRugged) || shareOf(isStreet) > WALK_STREET_SHARE ? 'walk' : 'hike';
+}
+
+function otherActivitiesOf(
+  { paths }: Land,
+  { route, travel }: Candidate,
+  survey: Survey,
+  isEasy: boolean,
+): ActivityType[] {
+  if (travel === 'bike') return [];
+  const { lengthM, relief, ground } = survey;
+  const isRunnable =
+    ground.hikeGrade <= RUN.hikeGrade && !ground.viaFerrata && (relief?.steepestGrade ?? 0) <= RUN.grade;
+  // A path that says nothing of bikes can be routed over, but is not recommended for them.
+  const unfitM = lengthWhereM(
+    paths,
+    route,
+    (way, stretch) =>
+      costFactor(PROFILES.mountainBike, way, arcOf(stretch) % 2 === 1) === Infinity ||
+      (way.kind === 'path' && !way.invitesBikes && !way.marked.bike),
+  );
+  return [
+    ...(isEasy && lengthM <= LONGEST_WALK_M ? (['walk'] as const) : []),
+    ...(isRunnable && lengthM >= RUN.leastM ? (['run'] as const) : []),
+    ...(unfitM === 0 && routeLengthM(route) >= LEAST_RIDE_M ? (['bike'] as const) : []),
+  ];
+}
+
+export function trailOf(land: Land, candidate: Candidate, survey: Survey): RegionTrail {
+  const { paths, gazetteer } = land;
+  const { id, name, source, route, travel } = candidate;
+  const { line } = survey;
+  const activity = mainActivityOf(candidate, survey);
+  const lineFacts = lineFactsOf(line, activity, survey.ground);
+  const pois = poisAlong(gazetteer, line);
+  const samples = Array.from(
+    { length: PARK_SAMPLES },
+    (_, i) => line[Math.floor(((i + 0.5) * line.length) / PARK_SAMPLES)]!,
+  );
+
+  const facts: Story['facts'] = {
+    name,
+    geometry: { type: 'LineString', coordinates: line },
+    ...lineFacts,
+    activities: [
+      ...new Set([activity, ...otherActivitiesOf(land, candidate, survey, lineFacts.difficulty === 'easy')]),
+    ],
+    ...flagsOf(travel === 'foot' ? survey : null, samples.map(gazetteer.dogRuleAt), lineFacts.warnings),
+    areaName: gazetteer.areaNameOf([line[0]!, ...samples]),
+    source,
+    surfaces: surfacesOf(survey),
+    interests: interestsOf(pois),
+    pois,
+    junctions: junctionsOf(paths.graph, route),
+  };
+  const story: Story = {
+    candidate,
+    facts,
+    from: gazetteer.nameAt(line[0]!),
+    to: facts.routeType === 'pointToPoint' ? gazetteer.nameAt(line.at(-1)!) : null,
+    sights: pois.flatMap((poi) => {
+      const { isNamed, isNotable } = gazetteer.landmarks.get(poi.id)!;
+      return isNamed ? [{ ...poi, isNotable }] : [];
+    }),
+    streetShare: survey.shareOf(isStreet),
+    markedShare: survey.shareOf(({ marked }) => marked[travel]),
+  };
+  return { id, ...facts, description: describe(story), appeal: appealOf(story) };
+}

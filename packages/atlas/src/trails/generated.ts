@@ -1,0 +1,133 @@
+import {
+  nearestSnap,
+  type PoiType,
+  PROFILES,
+  reverseRoute,
+  routeLengthM,
+  routeLine,
+  routeTypeOf,
+  type Snap,
+  type Stretch,
+} from '@switchback/core';
+import { mappedWayAt } from '../paths';
+import type { Landmark } from '../places';
+import type { Candidate, Land, LeftOut } from './candidate';
+import { generatedName, nameKey } from './names';
+import { forbiddenM } from './outing';
+import { edgesOf, endOf, isStreet, lengthWhereM, positionOf, startOf } from './routes';
+
+/** How near a path must come to count as reaching each kind of goal. */
+const REACH_M: Partial<Record<PoiType, number>> = {
+  summit: 60,
+  hut: 80,
+  waterfall: 120,
+  lake: 60,
+  viewpoint: 50,
+};
+/** A smaller water is a pond. */
+const LEAST_LAKE_M = 60;
+const SEARCH_RADIUS_M = 9000;
+const MAX_SEARCH_COST = 20_000;
+const WAY_OUT_M = { least: 800, most: 12_000 };
+const MAX_STREET_SHARE = 0.3;
+/** A second hike to a goal may cost this much more than the first, and share this much of its way. */
+const SECOND = { costRatio: 1.6, slack: 1500, sharedShare: 0.3 };
+/** How hard the way back is pushed off the way out, in the order tried. */
+const LOOP_FACTORS = [2, 4];
+const LOOP = { sharedShare: 0.5, lengthRatio: 1.7 };
+
+/** The landmarks that people walk to, best known first, so that they win where two share a way. */
+export function goalsOf(landmarks: readonly Landmark[]): Landmark[] {
+  const order = Object.keys(REACH_M);
+  return landmarks
+    .filter(
+      ({ type, isNamed, sizeM }) => isNamed && type in REACH_M && (type !== 'lake' || sizeM >= LEAST_LAKE_M),
+    )
+    .sort(
+      (a, b) =>
+        order.indexOf(a.type) - order.indexOf(b.type) ||
+        +b.isNotable - +a.isNotable ||
+        (b.eleM ?? 0) - (a.eleM ?? 0) ||
+        a.id.localeCompare(b.id),
+    );
+}
+
+function spotAt({ paths, routers }: Land, goal: Landmark): Snap | undefined {
+  const reachM = REACH_M[goal.type]!;
+  const nearest = (snaps: (Snap | null)[]) =>
+    snaps.filter((snap) => snap !== null).sort((a, b) => a.offsetM - b.offsetM)[0];
+  const spot = nearest(goal.outline.map((position) => routers.foot.snap(position, reachM)));
+  if (!spot || goal.type !== 'summit') return spot;
+  // Where a harder path goes on to the top, the hike would stop short of it and lead people on.
+  const top = nearestSnap(paths.graph, goal.position, reachM, (edge) => {
+    const { hikeGrade, kind } = mappedWayAt(paths, edge);
+    return hikeGrade >= PROFILES.hike.hikeGrades.length || kind === 'viaFerrata';
+  });
+  return top && top.offsetM < spot.offsetM / 2 - 5 ? undefined : spot;
+}
+
+const streetShare = ({ paths }: Land, route: Stretch[]): number =>
+  lengthWhereM(paths, route, isStreet) / routeLengthM(route);
+
+function sharedShare(route: Stretch[], other: Stretch[]): number {
+  const edges = edgesOf(other);
+  return routeLengthM(route.filter(({ edge }) => edges.has(edge))) / routeLengthM(route);
+}
+
+/** Another way back where there is a good one: not much longer, no more exposed and no more on streets. */
+function wayBack(land: Land, out: Stretch[]): Stretch[] {
+  const hardest = (route: Stretch[]): number =>
+    route.reduce((grade, { edge }) => Math.max(grade, mappedWayAt(land.paths, edge).hikeGrade), 2);
+  for (const factor of LOOP_FACTORS) {
+    const back = land.routers.foot.route(endOf(out), startOf(out), {
+      avoid: { edges: edgesOf(out), factor },
+    })?.stretches;
+    const isGood =
+      back &&
+      sharedShare(back, out) <= LOOP.sharedShare &&
+      routeLengthM(back) <= LOOP.lengthRatio * routeLengthM(out) &&
+      hardest(back) <= hardest(out) &&
+      streetShare(land, back) <= MAX_STREET_SHARE &&
+      routeTypeOf(routeLine(land.paths.graph, [...out, ...back])) === 'loop';
+    if (isGood) return back;
+  }
+  return reverseRoute(out);
+}
+
+/** The best hike to a goal, and a second from another place where one is nearly as good. */
+export function generatedCandidates(land: Land, goal: Landmark): (Candidate | LeftOut)[] {
+  const { paths, gazetteer, starts } = land;
+  const spot = spotAt(land, goal);
+  if (!spot) return ['noPath'];
+  const approaches = starts
+    .approachesTo(spot, SEARCH_RADIUS_M, MAX_SEARCH_COST, PROFILES.hike.climb)
+    .filter(({ route }) => routeLengthM(route) <= WAY_OUT_M.most);
+  if (approaches.length === 0) return ['noTrailhead'];
+
+  const fitting = approaches.filter(
+    ({ route }) =>
+      routeLengthM(route) >= WAY_OUT_M.least &&
+      streetShare(land, route) <= MAX_STREET_SHARE &&
+      forbiddenM(land, 'foot', route) + forbiddenM(land, 'foot', reverseRoute(route)) === 0,
+  );
+  const [first] = fitting;
+  if (!first || first.cost > 3 * approaches[0]!.cost + 2 * SECOND.slack) {
+    return [routeLengthM(approaches[0]!.route) < WAY_OUT_M.least ? 'short' : 'streets'];
+  }
+  const fromOf = (route: Stretch[]): string | null =>
+    gazetteer.nameAt(positionOf(paths.graph, startOf(route)));
+  const hikeOn = (out: Stretch[], id: string): Candidate => {
+    const route = [...out, ...wayBack(land, out)];
+    const name = generatedName(goal, routeTypeOf(routeLine(paths.graph, route)), fromOf(out));
+    return { id, name, source: 'generated', travel: 'foot', route, goal };
+  };
+
+  const best = hikeOn(first.route, `g${goal.id}`);
+  const second = fitting.find(
+    ({ route, cost }) =>
+      cost <= SECOND.costRatio * first.cost + SECOND.slack &&
+      sharedShare(route, best.route) <= SECOND.sharedShare &&
+      ![null, fromOf(first.route)].includes(fromOf(route)),
+  );
+  return second ? [best, hikeOn(second.route, `${best.id}-${nameKey(fromOf(second.route)!)}`)] : [best];
+}

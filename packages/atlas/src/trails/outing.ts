@@ -1,0 +1,92 @@
+import { arcOf, reverseRoute, routeLengthM, type Spot, type Stretch, type Travel } from '@switchback/core';
+import type { MainLine } from './assemble';
+import type { Land } from './candidate';
+import { directionOfArc, endOf, joinRoutes, lengthWhereM, positionOf, startOf } from './routes';
+
+export interface Outing {
+  route: Stretch[];
+  hasWalkIn: boolean;
+}
+
+const MAX_WALK_IN_M = 3000;
+/** A walk-in is never longer than this share of what it leads to. */
+const MAX_WALK_IN_SHARE = 1;
+const WALK_IN_COST = 3;
+
+function walkInTo({ starts }: Land, spot: Spot, lengthM: number): Stretch[] | null {
+  const longestM = Math.min(MAX_WALK_IN_M, MAX_WALK_IN_SHARE * lengthM);
+  const approaches = starts.approachesTo(spot, longestM, WALK_IN_COST * longestM);
+  return approaches.find(({ route }) => routeLengthM(route) <= longestM)?.route ?? null;
+}
+
+/** The metres of a route that its traveller may not take in that direction. */
+export function forbiddenM({ paths }: Land, travel: Travel, route: readonly Stretch[]): number {
+  return lengthWhereM(paths, route, (way, stretch) => !(way.access[travel] & directionOfArc(arcOf(stretch))));
+}
+
+function startLoop(land: Land, travel: Travel, loop: Stretch[]): Outing | null {
+  const { paths, starts } = land;
+  const round =
+    forbiddenM(land, travel, reverseRoute(loop)) < forbiddenM(land, travel, loop) ? reverseRoute(loop) : loop;
+  const [best] = round
+    .map((stretch, index) => {
+      const spot = startOf([stretch]);
+      const remoteness = Math.min(
+        MAX_WALK_IN_M * 10,
+        starts.remoteness(positionOf(paths.graph, spot), MAX_WALK_IN_M / 2),
+      );
+      return { index, spot, remoteness, isReachable: starts.isReachable(spot) };
+    })
+    .sort((a, b) => +b.isReachable - +a.isReachable || a.remoteness - b.remoteness);
+  const { index, spot, isReachable } = best!;
+  const route = [...round.slice(index), ...round.slice(0, index)];
+  if (isReachable) return { route, hasWalkIn: false };
+
+  const approach = walkInTo(land, spot, routeLengthM(route));
+  if (!approach) return null;
+  // The walk-in may meet the loop before the point that it was aimed at.
+  const tailOf = (stretch: Stretch): number => paths.graph.arcTail[arcOf(stretch)]!;
+  const tails = route.map(tailOf);
+  const met = approach.findIndex((stretch, i) => i > 0 && tails.includes(tailOf(stretch)));
+  const walkIn = met < 0 ? approach : approach.slice(0, met);
+  const turn = met < 0 ? 0 : tails.indexOf(tailOf(approach[met]!));
+  return {
+    route: [...walkIn, ...route.slice(turn), ...route.slice(0, turn), ...reverseRoute(walkIn)],
+    hasWalkIn: true,
+  };
+}
+
+function startLine(land: Land, travel: Travel, line: Stretch[]): Outing | null {
+  const { paths, starts } = land;
+  const heightM = (route: Stretch[]): number => positionOf(paths.graph, startOf(route))[2] ?? 0;
+  const directions = [line, reverseRoute(line)].sort(
+    (a, b) => forbiddenM(land, travel, a) - forbiddenM(land, travel, b) || heightM(a) - heightM(b),
+  );
+  const reachable = directions.filter((route) => starts.isReachable(startOf(route)));
+  if (reachable.length === 2) return { route: reachable[0]!, hasWalkIn: false };
+  const thereAndBack = (route: Stretch[]): Stretch[] => [...route, ...reverseRoute(route)];
+  const lengthM = routeLengthM(line);
+
+  const [route] = reachable;
+  if (route) {
+    // A line that stops just short of another trailhead is a through walk, not one to turn round on.
+    const walkOut = walkInTo(land, endOf(route), lengthM / 8);
+    return walkOut
+      ? { route: joinRoutes(route, reverseRoute(walkOut)), hasWalkIn: true }
+      : { route: thereAndBack(route), hasWalkIn: false };
+  }
+  const [shortest] = directions
+    .flatMap((direction) => {
+      const walkIn = walkInTo(land, startOf(direction), lengthM);
+      const joined = walkIn ? joinRoutes(walkIn, direction) : [];
+      // A walk-in that comes along the line itself would cut most of it away.
+      return routeLengthM(joined) > 0.8 * lengthM ? [joined] : [];
+    })
+    .sort((a, b) => routeLengthM(a) - routeLengthM(b));
+  return shortest ? { route: thereAndBack(shortest), hasWalkIn: true } : null;
+}
+
+/** Makes a mapped line an outing that starts and ends where one can get to, or null when there is no such place. */
+export function outingOn(land: Land, travel: Travel, { route, isLoop }: MainLine): Outing | null {
+  return isLoop ? startLoop(land, travel, route) : startLine(land, travel, route);
+}

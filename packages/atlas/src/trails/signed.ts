@@ -1,0 +1,93 @@
+import { routeLengthM, sliceRoute, type Stretch } from '@switchback/core';
+import { mappedWayAt, type SignedRoute } from '../paths';
+import { bridgeGaps, mainLineOf } from './assemble';
+import type { Candidate, Land, LeftOut } from './candidate';
+import { nameKey, orientName, partsOf } from './names';
+import { forbiddenM, outingOn } from './outing';
+import { coveredM, endOf, positionOf, startOf } from './routes';
+import { stagesOf } from './stages';
+import { Subgraph } from './subgraph';
+
+/** With fewer of its ways in the extract, a route is only a section of itself. */
+const WHOLE_SHARE = 0.9;
+/** A main line that covers less of what is mapped is one thread of a network, or one piece of a broken route. */
+const MAIN_LINE_SHARE = 0.6;
+/** A rider may have to push for this share of a route. */
+const PUSHING_SHARE = 0.05;
+const LEAST_M = {
+  foot: { loop: 1000, named: 1200, between: 2500, section: 4000 },
+  bike: { loop: 2000, named: 1000, between: 5000, section: 8000 },
+};
+
+function nameOf({ tags }: SignedRoute): string | null {
+  const name = tags.name?.trim();
+  if (name && name !== tags.ref) return name;
+  if (tags.from && tags.to) return tags.from === tags.to ? `${tags.from} Loop` : `${tags.from} - ${tags.to}`;
+  return null;
+}
+
+function candidateOn(
+  land: Land,
+  signed: SignedRoute,
+  line: Stretch[],
+  isLoop: boolean,
+  isSection: boolean,
+): Candidate | LeftOut {
+  const { paths, gazetteer } = land;
+  const { travel, tags } = signed;
+  const outing = outingOn(land, travel, { route: line, isLoop });
+  if (!outing) return 'noTrailhead';
+  const { route } = outing;
+  if (forbiddenM(land, travel, route) > (travel === 'bike' ? PUSHING_SHARE * routeLengthM(route) : 0))
+    return 'closed';
+
+  const start = positionOf(paths.graph, startOf(route));
+  const far = positionOf(paths.graph, endOf(sliceRoute(route, 0, coveredM(route))));
+  const [from, to] = [gazetteer.nameAt(start), gazetteer.nameAt(far)];
+  const course = from && (isLoop ? `${from} Loop` : to && to !== from ? `${from} – ${to}` : null);
+  const given = nameOf(signed);
+  const title = given ?? (tags.ref && (/^\d+$/.test(tags.ref) ? `Route ${tags.ref}` : tags.ref));
+  const common = { ...outing, source: 'relation', travel, forRunning: tags.route === 'running' } as const;
+  if (given && !isSection) {
+    return { ...common, id: signed.id, name: isLoop ? given : orientName(gazetteer, given, start, far) };
+  }
+  if (!title || !course) return 'unnamed';
+  const id = isSection ? `${signed.id}-${nameKey([from, to].sort().join(' '))}` : signed.id;
+  return { ...common, id, name: partsOf(title).length > 1 ? course : `${title}: ${course}` };
+}
+
+/** The trails that a route relation gives: itself, its day stages, or the sections of it that the extract holds. */
+export function signedCandidates(land: Land, signed: SignedRoute): (Candidate | LeftOut)[] {
+  const { paths } = land;
+  const { travel, tags } = signed;
+  if (tags['network:type'] === 'node_network') return ['link'];
+  const isLongDistance = /^[inr][wc]n$/.test(tags.network ?? '');
+  const isCut = signed.presentShare < WHOLE_SHARE;
+  if (signed.edges.length === 0 || (isCut && !isLongDistance)) return ['cut'];
+
+  const open = signed.edges.filter((edge) => {
+    const { access } = mappedWayAt(paths, edge);
+    return access.foot || access[travel];
+  });
+  if (open.length === 0) return ['closed'];
+  const mappedM = new Subgraph(paths.graph, signed.edges).lengthM;
+  const pieces = bridgeGaps(land, travel, new Subgraph(paths.graph, open)).pieces();
+  const isBroken = pieces[0]!.lengthM < WHOLE_SHARE * mappedM;
+  if (isBroken && !isLongDistance) return [open.length < signed.edges.length ? 'closed' : 'broken'];
+
+  const least = LEAST_M[travel];
+  const isPartial = isCut || isBroken;
+  const sections = isPartial ? pieces.filter(({ lengthM }) => lengthM >= least.section) : pieces.slice(0, 1);
+  if (sections.length === 0) return [isCut ? 'cut' : 'broken'];
+  return sections.flatMap((piece) => {
+    const { route, isLoop } = mainLineOf(land, travel, piece);
+    const lengthM = routeLengthM(route);
+    if (coveredM(route) < MAIN_LINE_SHARE * piece.lengthM) return ['link'];
+    const isBetween = partsOf(nameOf(signed) ?? '').length > 1 || !nameOf(signed);
+    if (lengthM < (isLoop ? least.loop : isBetween ? least.between : least.named))
+      return [isBetween ? 'link' : 'short'];
+    const stages = stagesOf(land, travel, route);
+    if (stages.length === 1) return [candidateOn(land, signed, route, isLoop, isPartial)];
+    return stages.map((stage) => candidateOn(land, signed, stage, false, true));
+  });
+}

@@ -1,0 +1,96 @@
+import {
+  type Position,
+  reverseRoute,
+  routeLengthM,
+  type Router,
+  type Spot,
+  type Stretch,
+  snapsNear,
+} from '@switchback/core';
+import { mappedWayAt, type Paths } from '../paths';
+import { Nearby, type Trailhead, type TrailheadKind } from '../places';
+import { positionOf } from './routes';
+
+export interface Start {
+  trailhead: Trailhead;
+  spot: Spot;
+}
+
+export interface Approach {
+  start: Start;
+  /** From the trailhead. */
+  route: Stretch[];
+  cost: number;
+}
+
+const SNAP_M = 120;
+/** A line that ends this near a trailhead or a public road needs no walk-in. */
+const AT_TRAILHEAD_M = 150;
+const AT_ROAD_M = 30;
+/** The metres of further walking that it is worth to start somewhere better. */
+const KIND_COST: Record<TrailheadKind, number> = {
+  trailhead: 0,
+  parking: 300,
+  stop: 450,
+  roadside: 800,
+  village: 1500,
+};
+
+/** The places where an outing can begin, each tied to the path graph. */
+export class Starts {
+  private readonly nearby: Nearby<Start>;
+
+  constructor(
+    private readonly paths: Paths,
+    private readonly router: Router,
+    trailheads: readonly Trailhead[],
+  ) {
+    const starts = trailheads.flatMap((trailhead) => {
+      const spot = router.snap(trailhead.position, SNAP_M);
+      return spot ? [{ trailhead, spot }] : [];
+    });
+    this.nearby = new Nearby(starts, ({ spot }) => [positionOf(paths.graph, spot)]);
+  }
+
+  /** Lower is better: the distance to a trailhead and what its kind costs. Infinity with none in reach. */
+  remoteness(position: Position, radiusM: number): number {
+    const costs = this.nearby
+      .within(position, radiusM)
+      .map(({ item, distanceM }) => 3 * distanceM + KIND_COST[item.trailhead.kind]);
+    return Math.min(...costs);
+  }
+
+  /** Whether one can get to a spot by car or public transport. */
+  isReachable(spot: Spot): boolean {
+    const { graph } = this.paths;
+    const position = positionOf(graph, spot);
+    const isDrivable = (edge: number): boolean => mappedWayAt(this.paths, edge).drivable;
+    return (
+      this.nearby.within(position, AT_TRAILHEAD_M).length > 0 ||
+      snapsNear(graph, position, AT_ROAD_M, isDrivable).length > 0
+    );
+  }
+
+  /** The ways to a spot from the trailheads around it, best first. */
+  approachesTo(spot: Spot, radiusM: number, maxCost: number, climbCost = 0): Approach[] {
+    const { graph } = this.paths;
+    const position = positionOf(graph, spot);
+    const starts = this.nearby.within(position, radiusM).map(({ item }) => item);
+    if (starts.length === 0) return [];
+    // One search outward finds them all. It goes downhill, so the climb of the way in is added after.
+    const routes = this.router.routesFrom(
+      spot,
+      starts.map((start) => start.spot),
+      maxCost,
+    );
+    return starts
+      .flatMap((start, i) => {
+        const route = routes[i];
+        if (!route || routeLengthM(route.stretches) === 0) return [];
+        const riseM = (position[2] ?? NaN) - (positionOf(graph, start.spot)[2] ?? NaN) || 0;
+        const cost = route.cost + climbCost * riseM + KIND_COST[start.trailhead.kind];
+        return [{ start, route: reverseRoute(route.stretches), cost }];
+      })
+      .sort((a, b) => a.cost - b.cost);
+  }
+}
