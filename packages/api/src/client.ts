@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { problem } from './common';
+import { type Page, problem } from './common';
 import type { Endpoint, ReplyOf } from './endpoint';
 import { endpoints } from './endpoints';
 import { ApiError, UnreachableError } from './errors';
@@ -98,4 +98,17 @@ export function createClient({ apiUrl, accessToken, renewToken }: ClientOptions)
     (request?: AnyRequest) => call(endpoint, request),
   ]);
   return Object.fromEntries(calls) as Client;
+}
+
+/** Reads a list to its end. */
+export async function everyItem<Item>(
+  readPage: (cursor: string | undefined) => Promise<Page<Item>>,
+): Promise<Item[]> {
+  let page = await readPage(undefined);
+  const items = [...page.items];
+  while (page.nextCursor) {
+    page = await readPage(page.nextCursor);
+    items.push(...page.items);
+  }
+  return items;
 }

@@ -9,7 +9,7 @@ export {
   type User,
 } from './accounts';
 export { type Activity, activityForm, type ActivitySummary, type ActivityUpload } from './activities';
-export { type Client, type ClientOptions, createClient } from './client';
+export { type Client, type ClientOptions, createClient, everyItem } from './client';
 export { byId, MAX_PAGE_SIZE, type Page, type Problem, problem } from './common';
 export type { Endpoint, ReplyOf } from './endpoint';
 export { endpoints } from './endpoints';

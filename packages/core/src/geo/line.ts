@@ -83,3 +83,9 @@ export function simplifyLine(line: readonly Position[], toleranceM: number): Pos
   }
   return line.filter((_, i) => !dropped[i]);
 }
+
+/** A line for a flat map: without heights, and running on past ±180 where it crosses the antimeridian. */
+export function unwrapLine(line: readonly Position[]): [lon: number, lat: number][] {
+  let last = line[0]?.[0] ?? 0;
+  return line.map(([lon, lat]) => [(last = lon + 360 * Math.round((last - lon) / 360)), lat]);
+}

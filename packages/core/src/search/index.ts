@@ -2,3 +2,4 @@ export * from './filter';
 export * from './summary';
 export * from './text';
 export * from './places';
+export * from './trails';

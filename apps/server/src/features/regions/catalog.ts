@@ -54,15 +54,13 @@ async function claimTrails(
         })),
       )
       .onConflict((conflict) =>
-        conflict
-          .column('id')
-          .doUpdateSet(({ ref }) => ({
-            summary: ref('excluded.summary'),
-            detail: ref('excluded.detail'),
-            vanished: 0,
-            sample,
-            revision,
-          })),
+        conflict.column('id').doUpdateSet(({ ref }) => ({
+          summary: ref('excluded.summary'),
+          detail: ref('excluded.detail'),
+          vanished: 0,
+          sample,
+          revision,
+        })),
       )
       .execute();
     await db

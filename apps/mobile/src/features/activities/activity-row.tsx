@@ -1,0 +1,72 @@
+import type { ActivitySummary } from '@switchback/api';
+import { duration, measureText, odometer, type Privacy } from '@switchback/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useUnits } from '@/features/preferences';
+import { ACTIVITY_NAMES, PictureRow, RoutePicture, ROW_PICTURE } from '@/features/trail';
+import { type Colour, Icon, type IconName, Row, Text } from '@/ui';
+import type { ListedActivity, SyncState } from './tables';
+
+export const PRIVACY_NAMES: Record<Privacy, string> = {
+  private: 'Only me',
+  followers: 'Followers',
+  public: 'Everyone',
+};
+
+const SYNC_LOOKS: Record<SyncState, [label: string, icon: IconName, colour: Colour]> = {
+  local: ['Local', 'offline', 'warning'],
+  uploading: ['Uploading', 'retry', 'inkMuted'],
+  synced: ['Synced', 'synced', 'inkMuted'],
+  failed: ['Upload failed', 'warning', 'danger'],
+};
+
+/** In the time zone of the outing, wherever it is looked at from. */
+export function activityCaption({ type, startedAt, timeZone }: ActivitySummary): string {
+  const when = new Date(startedAt).toLocaleString(undefined, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone: timeZone ?? undefined,
+  });
+  return `${ACTIVITY_NAMES[type]} · ${when}`;
+}
+
+function Mark({ look: [label, icon, colour] }: { look: (typeof SYNC_LOOKS)[SyncState] }): ReactNode {
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={16} colour={colour} />
+      <Text kind="label" colour={colour}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+export function ActivityMarks({ activity }: { activity: ListedActivity }): ReactNode {
+  return (
+    <Row wrap gap="m">
+      <Mark look={SYNC_LOOKS[activity.syncState]} />
+      {activity.simulated && <Mark look={['Simulated', 'simulate', 'warning']} />}
+    </Row>
+  );
+}
+
+export function ActivityRow({ activity }: { activity: ListedActivity }): ReactNode {
+  const units = useUnits();
+  return (
+    <PictureRow
+      picture={<RoutePicture shape="square" outlines={activity.outlines} style={ROW_PICTURE} />}
+      onPress={() => router.push({ pathname: '/activity/[id]', params: { id: activity.id } })}
+    >
+      <Text kind="row" numberOfLines={2}>
+        {activity.title}
+      </Text>
+      <Text kind="caption" colour="inkMuted">
+        {activityCaption(activity)}
+      </Text>
+      <Text>
+        {measureText(odometer(activity.distanceM, units))} · {duration(activity.movingSec)}
+      </Text>
+      <ActivityMarks activity={activity} />
+    </PictureRow>
+  );
+}

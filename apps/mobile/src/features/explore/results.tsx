@@ -1,0 +1,107 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FEATURES, tierAllows, type TrailSort, type TrailSummary } from '@switchback/core';
+import type { ReactNode } from 'react';
+import { useTier } from '@/features/plans';
+import { OfflineBanner, useMeta } from '@/features/server';
+import { TrailRow } from '@/features/trail';
+import { Banner, Chip, ChipStrip, Column, EmptyState, ErrorState, LoadingRows, SPACE, Text } from '@/ui';
+import { trailCount } from './filter-dialog';
+import { countFilters, NO_FILTERS, setSearchParams } from './search-params';
+import type { Search, useTrailSearch } from './trail-search';
+
+const SORTS: Record<TrailSort, string> = {
+  best: 'Best',
+  near: FEATURES.nearMe.name,
+  centre: 'Map centre',
+  length: 'Shortest',
+  gain: 'Least climb',
+};
+
+interface ResultsProps {
+  search: Search;
+  results: ReturnType<typeof useTrailSearch>;
+  /** The map shows the demo's made-up island. */
+  sample: boolean;
+  onSort: (sort: TrailSort) => void;
+  onGoHome: () => void;
+  onHover?: (trail: TrailSummary | null) => void;
+  renderScrollComponent?: FlashListProps<TrailSummary>['renderScrollComponent'];
+}
+
+function NoResults({
+  search,
+  results,
+  onGoHome,
+}: Pick<ResultsProps, 'search' | 'results' | 'onGoHome'>): ReactNode {
+  const home = useMeta().data?.home;
+  if (results.error)
+    return <ErrorState title="Trails cannot be loaded" error={results.error} onRetry={results.refetch} />;
+  if (!results.data) return <LoadingRows />;
+  if (countFilters(search) > 0) {
+    return (
+      <EmptyState
+        icon="filters"
+        title="No trails match"
+        text="Nothing in this part of the map fits all your filters."
+        action={{ label: 'Clear filters', onPress: () => setSearchParams(NO_FILTERS) }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="map"
+      title="No trails here"
+      text="Move the map, zoom out, or search for a place."
+      action={home ? { label: `Go to ${home.name}`, onPress: onGoHome } : undefined}
+    />
+  );
+}
+
+export function Results({
+  search,
+  results,
+  sample,
+  onSort,
+  onGoHome,
+  onHover,
+  renderScrollComponent,
+}: ResultsProps): ReactNode {
+  const nearLocked = !tierAllows(useTier(), 'nearMe');
+  const header = (
+    <Column gap="xs" style={{ paddingBottom: SPACE.xs }}>
+      <Column gap="s" style={{ paddingHorizontal: SPACE.l }}>
+        <Text kind="heading" role="heading" aria-level={1} aria-live="polite">
+          {results.data ? `${trailCount(results.data.total)} here` : 'Trails'}
+        </Text>
+        <OfflineBanner text="These are trails you have seen before." />
+        {sample && <Banner calm icon="info" text="Sample: this island is made up." />}
+      </Column>
+      <Column role="radiogroup" aria-label="Sort by">
+        <ChipStrip>
+          {(Object.keys(SORTS) as TrailSort[]).map((sort) => (
+            <Chip
+              key={sort}
+              role="radio"
+              label={SORTS[sort]}
+              icon={sort === 'near' && nearLocked ? 'lock' : undefined}
+              on={search.sort === sort}
+              onPress={() => onSort(sort)}
+            />
+          ))}
+        </ChipStrip>
+      </Column>
+    </Column>
+  );
+  return (
+    <FlashList
+      data={results.error && !results.isFetchNextPageError ? [] : results.data?.trails}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <TrailRow trail={item} onHover={onHover} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<NoResults {...{ search, results, onGoHome }} />}
+      onEndReached={() => results.hasNextPage && !results.isFetching && void results.fetchNextPage()}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderScrollComponent={renderScrollComponent}
+    />
+  );
+}

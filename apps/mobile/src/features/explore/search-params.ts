@@ -1,0 +1,50 @@
+import { endpoints } from '@switchback/api';
+import type { TrailFilter } from '@switchback/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+import type { Search } from './trail-search';
+
+export type Filters = Omit<TrailFilter, 'bbox'>;
+
+export const NO_FILTERS: Record<keyof Filters, undefined> = {
+  activity: undefined,
+  difficulty: undefined,
+  routeType: undefined,
+  flags: undefined,
+  interests: undefined,
+  minLengthM: undefined,
+  maxLengthM: undefined,
+  minGainM: undefined,
+  maxGainM: undefined,
+};
+
+export function countFilters(filters: Filters): number {
+  return (Object.keys(NO_FILTERS) as (keyof Filters)[]).flatMap<unknown>((name) => filters[name] ?? [])
+    .length;
+}
+
+/** The search lives in the address, in the API's own terms, so that reloading and sharing keep it. */
+export function useSearchParams(): Search {
+  const params = JSON.stringify(useLocalSearchParams());
+  return useMemo(() => {
+    const { limit, cursor, ...search } =
+      endpoints.searchTrails.query.safeParse(JSON.parse(params)).data ??
+      endpoints.searchTrails.query.parse({});
+    return search;
+  }, [params]);
+}
+
+export function setSearchParams(changes: Partial<Search>): void {
+  router.setParams(
+    Object.fromEntries(
+      Object.entries<string | number | unknown[] | undefined>(changes).map(([name, value]) => [
+        name,
+        String(value ?? '') || undefined,
+      ]),
+    ),
+  );
+}
+
+export function toggled<Value>(values: Value[] | undefined, value: Value): Value[] {
+  return values?.includes(value) ? values.filter((other) => other !== value) : [...(values ?? []), value];
+}

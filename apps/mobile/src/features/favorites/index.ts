@@ -1,0 +1,2 @@
+export { syncFavorites, useFavorites } from './favorites';
+export { SaveButton } from './save-button';

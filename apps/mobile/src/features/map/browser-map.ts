@@ -1,0 +1,120 @@
+import { type Overlay, overlayLayers, OVERLAYS } from '@switchback/cartography';
+import { wrapBbox } from '@switchback/core';
+import {
+  type GeoJSONSource,
+  Map as GlMap,
+  type Point,
+  setWorkerUrl,
+  type StyleSpecification,
+} from 'maplibre-gl';
+import { boundsOf, MAX_ZOOM, MOVE_MS, type RendererProps } from './renderer-props';
+
+const TAP_REACH_PX = 12;
+
+setWorkerUrl('/maplibre-gl-worker.mjs');
+
+function styleOf({ mapStyle, theme, overlays }: RendererProps): StyleSpecification {
+  const sources = Object.fromEntries(
+    OVERLAYS.map((name) => [name, { type: 'geojson', data: overlays[name] } as const]),
+  );
+  return {
+    ...mapStyle,
+    sources: { ...mapStyle.sources, ...sources },
+    layers: [...mapStyle.layers, ...Object.values(overlayLayers(theme)).flat()],
+  };
+}
+
+/** A MapLibre GL JS map that follows a renderer's props. */
+export class BrowserMap {
+  readonly #map: GlMap;
+  #props: RendererProps;
+  /** The camera was set while the map had no size, as on a hidden tab, and still has to be applied. */
+  #cameraPending = false;
+
+  constructor(container: HTMLElement, props: RendererProps) {
+    this.#props = props;
+    const map = new GlMap({
+      container,
+      style: styleOf(props),
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+      maxZoom: MAX_ZOOM,
+    });
+    this.#map = map;
+    map.touchZoomRotate.disableRotation();
+    map.keyboard.disableRotation();
+    Object.assign(map.getCanvas().style, { position: 'absolute', touchAction: 'none' });
+    // A tile that cannot be had leaves plain paper, and the app says that it is offline.
+    map.on('error', () => undefined);
+    map.on('style.load', () => this.#draw(OVERLAYS));
+    map.on('resize', () => this.#cameraPending && this.#look(0));
+    map.on('moveend', ({ originalEvent }) => this.#reportView(originalEvent !== undefined));
+    map.on(
+      'mousemove',
+      ({ point }) => (map.getCanvas().style.cursor = this.#trailAt(point) ? 'pointer' : 'grab'),
+    );
+    map.on('click', ({ point }) => {
+      const id = this.#trailAt(point);
+      if (id) this.#props.onTrailPress?.(id);
+    });
+    this.#look(0);
+  }
+
+  update(props: RendererProps): void {
+    const before = this.#props;
+    this.#props = props;
+    if (props.mapStyle !== before.mapStyle) this.#map.setStyle(styleOf(props), { diff: false });
+    else this.#draw(OVERLAYS.filter((name) => props.overlays[name] !== before.overlays[name]));
+    if (props.camera !== before.camera) this.#look(MOVE_MS);
+  }
+
+  remove(): void {
+    this.#map.remove();
+  }
+
+  #draw(names: readonly Overlay[]): void {
+    for (const name of names)
+      void this.#map.getSource<GeoJSONSource>(name)?.setData(this.#props.overlays[name]);
+  }
+
+  #isShown(): boolean {
+    return this.#map.getContainer().clientHeight > 0;
+  }
+
+  #look(duration: number): void {
+    this.#cameraPending = !this.#isShown();
+    if (this.#cameraPending) return;
+    const { camera, padding } = this.#props;
+    const offset: [number, number] = [(padding.left - padding.right) / 2, (padding.top - padding.bottom) / 2];
+    if ('bbox' in camera) this.#map.fitBounds(boundsOf(camera.bbox), { padding, duration });
+    else
+      this.#map.easeTo({
+        center: [camera.centre[0], camera.centre[1]],
+        zoom: camera.zoom ?? this.#map.getZoom(),
+        offset,
+        duration,
+      });
+  }
+
+  #reportView(byUser: boolean): void {
+    if (!this.#isShown()) return;
+    const bounds = this.#map.getBounds();
+    this.#props.onViewChange?.(
+      wrapBbox([bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()]),
+      byUser,
+    );
+  }
+
+  #trailAt({ x, y }: Point): string | undefined {
+    if (!this.#props.onTrailPress || !this.#map.getLayer('pins')) return undefined;
+    const [feature] = this.#map.queryRenderedFeatures(
+      [
+        [x - TAP_REACH_PX, y - TAP_REACH_PX],
+        [x + TAP_REACH_PX, y + TAP_REACH_PX],
+      ],
+      { layers: ['pins', 'trails'] },
+    );
+    return feature && String(feature.properties.id);
+  }
+}

@@ -1,0 +1,22 @@
+import { bboxOfLine, padBbox, type Position } from '@switchback/core';
+import { useMemo } from 'react';
+import { useMeta } from '@/features/server';
+import type { Camera } from './renderer-props';
+
+const WORLD: Camera = { bbox: [-130, -45, 150, 65] };
+
+/** Where a map opens when it has nothing particular to show. */
+export function useHomeCamera(): Camera {
+  const bbox = useMeta().data?.home?.bbox;
+  return useMemo(() => (bbox ? { bbox } : WORLD), [bbox]);
+}
+
+const TRACK_MARGIN_M = 100;
+
+export function useTrackCamera(runs: readonly Position[][]): Camera {
+  const home = useHomeCamera();
+  return useMemo(
+    () => (runs.length > 0 ? { bbox: padBbox(bboxOfLine(runs.flat()), TRACK_MARGIN_M) } : home),
+    [runs, home],
+  );
+}

@@ -1,0 +1,61 @@
+import type { Overlay } from '@switchback/cartography';
+import {
+  decodePolyline,
+  type Poi,
+  type Position,
+  toPosition,
+  type TrailSummary,
+  unwrapLine,
+} from '@switchback/core';
+import type { Feature, FeatureCollection } from 'geojson';
+import { useMemo } from 'react';
+
+/** What a screen shows on the map. Keep each value's identity while it does not change. */
+export interface MapContent {
+  trails?: readonly TrailSummary[] | undefined;
+  route?: readonly Position[] | undefined;
+  track?: readonly (readonly Position[])[] | undefined;
+  pois?: readonly Poi[] | undefined;
+  marker?: Position | null | undefined;
+  position?: Position | null | undefined;
+}
+
+const collect = (features: Feature[] = []): FeatureCollection => ({ type: 'FeatureCollection', features });
+const point = ([lon, lat]: Position, properties = {}): Feature => ({
+  type: 'Feature',
+  properties,
+  geometry: { type: 'Point', coordinates: [lon, lat] },
+});
+const line = (positions: readonly Position[], properties = {}): Feature => ({
+  type: 'Feature',
+  properties,
+  geometry: { type: 'LineString', coordinates: unwrapLine(positions) },
+});
+
+export function useOverlays({
+  trails,
+  route,
+  track,
+  pois,
+  marker,
+  position,
+}: MapContent): Record<Overlay, FeatureCollection> {
+  return {
+    trails: useMemo(
+      () => collect(trails?.map(({ id, outline }) => line(decodePolyline(outline), { id }))),
+      [trails],
+    ),
+    pins: useMemo(
+      () => collect(trails?.map(({ id, trailhead }) => point(toPosition(trailhead), { id }))),
+      [trails],
+    ),
+    route: useMemo(() => collect(route && [line(route)]), [route]),
+    track: useMemo(() => collect(track?.filter((run) => run.length > 1).map((run) => line(run))), [track]),
+    pois: useMemo(
+      () => collect(pois?.map((poi) => point(toPosition(poi), { kind: poi.type, name: poi.name }))),
+      [pois],
+    ),
+    marker: useMemo(() => collect(marker ? [point(marker)] : []), [marker]),
+    position: useMemo(() => collect(position ? [point(position)] : []), [position]),
+  };
+}

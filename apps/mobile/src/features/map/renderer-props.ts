@@ -1,0 +1,31 @@
+import type { buildStyle, MapTheme, Overlay } from '@switchback/cartography';
+import { type Bbox, bboxWidthDeg, type Position } from '@switchback/core';
+import type { FeatureCollection } from 'geojson';
+
+export interface Padding {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+/** Where the map should look. It moves each time it is given a new object. */
+export type Camera = { bbox: Bbox } | { centre: Position; zoom?: number };
+
+/** What MapLibre Native and MapLibre GL JS are both given. */
+export interface RendererProps {
+  mapStyle: ReturnType<typeof buildStyle>;
+  theme: MapTheme;
+  overlays: Record<Overlay, FeatureCollection>;
+  camera: Camera;
+  /** The parts of the map that other things cover. */
+  padding: Padding;
+  onViewChange?: ((bbox: Bbox, byUser: boolean) => void) | undefined;
+  onTrailPress?: ((id: string) => void) | undefined;
+}
+
+export const MOVE_MS = 500;
+export const MAX_ZOOM = 17;
+
+/** MapLibre wants east beyond 180 for a box across the antimeridian. */
+export const boundsOf = (bbox: Bbox): Bbox => [bbox[0], bbox[1], bbox[0] + bboxWidthDeg(bbox), bbox[3]];

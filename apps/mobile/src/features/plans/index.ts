@@ -1,0 +1,2 @@
+export { currentTier, useTier, withFeature } from './gate';
+export { Paywall } from './paywall';

@@ -1,0 +1,99 @@
+import {
+  compassPoint,
+  type Course,
+  cueText,
+  distance,
+  measureText,
+  nextCue,
+  remainingM,
+  type Turn,
+  type Units,
+} from '@switchback/core';
+import type { ReactNode } from 'react';
+import { useUnits } from '@/features/preferences';
+import {
+  type Colour,
+  Column,
+  FLOATING,
+  Icon,
+  type IconName,
+  RADIUS,
+  Row,
+  SPACE,
+  Text,
+  useColours,
+} from '@/ui';
+import { hasWrongTurnAlerts } from './announce';
+import type { Outing } from './outing';
+
+const TURN_ICONS: Record<Turn, IconName> = {
+  keepLeft: 'bearLeft',
+  keepRight: 'bearRight',
+  bearLeft: 'bearLeft',
+  bearRight: 'bearRight',
+  left: 'left',
+  right: 'right',
+  sharpLeft: 'sharpLeft',
+  sharpRight: 'sharpRight',
+  straight: 'straight',
+  turnAround: 'turnAround',
+};
+
+interface Prompt {
+  icon: IconName;
+  headline: string;
+  text: string;
+  ground?: Colour;
+}
+
+function promptFor({ guidance, draft }: Outing, course: Course, units: Units): Prompt {
+  const far = (metres: number): string => measureText(distance(metres, units));
+  const { deviation, toLine } = guidance;
+  if (guidance.arrived)
+    return { icon: 'finish', headline: 'You have arrived', text: 'Pause, then finish to save your outing.' };
+  if (!deviation || !toLine)
+    return { icon: 'locate', headline: 'Finding you', text: 'Guidance starts with the first good GPS fix.' };
+  const whereItIs = `The trail is ${far(toLine.offsetM)} to the ${compassPoint(toLine.bearingDeg)}, in a straight line.`;
+  if (deviation.status === 'offRoute' && hasWrongTurnAlerts(draft))
+    return { icon: 'warning', headline: 'Off the trail', text: whereItIs, ground: 'danger' };
+  // Without the alert, the panel still must not show a turn as if the walker were on the line.
+  if (deviation.status !== 'onRoute')
+    return { icon: 'navigate', headline: 'Head for the trail', text: whereItIs };
+  const next = nextCue(course, guidance);
+  if (!next)
+    return {
+      icon: 'finish',
+      headline: far(remainingM(course, guidance)),
+      text: 'Follow the trail to its end',
+    };
+  return {
+    icon: TURN_ICONS[next.cue.turn],
+    headline: next.inM < 10 ? 'Now' : far(next.inM),
+    text: cueText(next.cue),
+  };
+}
+
+export function CuePanel({ outing }: { outing: Outing }): ReactNode {
+  const colours = useColours();
+  const units = useUnits();
+  if (!outing.course) return null;
+  const { icon, headline, text, ground = 'brand' } = promptFor(outing, outing.course, units);
+  return (
+    <Row
+      role="group"
+      aria-label="Next turn"
+      gap="l"
+      style={{ ...FLOATING, padding: SPACE.l, borderRadius: RADIUS.sheet, backgroundColor: colours[ground] }}
+    >
+      <Icon name={icon} size={44} colour="onBrand" />
+      <Column grow>
+        <Text kind="title" colour="onBrand">
+          {headline}
+        </Text>
+        <Text kind="row" colour="onBrand" aria-live="polite">
+          {text}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,5 @@
+export { useRecordingHost } from './host';
+export { RecordScreen } from './record-screen';
+export { useRecorder } from './recorder';
+export { SaveScreen } from './save-screen';
+export { navigateTrail } from './start';

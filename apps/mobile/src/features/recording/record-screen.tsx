@@ -1,0 +1,71 @@
+import type { Position } from '@switchback/core';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type Camera, locate, TrailMap, useHomeCamera } from '@/features/map';
+import { attempt, Column, ColumnAndMap, SPACE, useColours, useIsWide } from '@/ui';
+import { CuePanel } from './cue-panel';
+import { LivePanel } from './live-panel';
+import { useRecorder } from './recorder';
+import { SetupPanel } from './setup-panel';
+import { checkLocationAccess, useSetup } from './start';
+
+const FOLLOW_ZOOM = 15;
+const CUE_PANEL_HEIGHT = 110;
+
+export function RecordScreen(): ReactNode {
+  const wide = useIsWide();
+  const { top } = useSafeAreaInsets();
+  const { surface } = useColours();
+  const outing = useRecorder((state) => state.outing);
+  const planned = useSetup((state) => state.trail);
+  const trail = outing ? outing.draft.trail : planned;
+  const home = useHomeCamera();
+  const [located, setLocated] = useState<Position | null>(null);
+  /** Where the camera was when the user took hold of the map. Until then it follows. */
+  const [held, setHeld] = useState<{ camera: Camera; outingId: string | undefined } | null>(null);
+  useFocusEffect(useCallback(() => attempt(checkLocationAccess()), []));
+
+  const lastFix = outing?.lastFix;
+  const position = useMemo(
+    (): Position | null => (lastFix ? [lastFix.lon, lastFix.lat] : located),
+    [lastFix, located],
+  );
+  const followed = useMemo((): Camera => {
+    if (position && (lastFix || !trail)) return { centre: position, zoom: FOLLOW_ZOOM };
+    return trail ? { bbox: trail.bbox } : home;
+  }, [position, lastFix, trail, home]);
+  const camera = outing && held?.outingId === outing.draft.id ? held.camera : followed;
+
+  const map = (
+    <TrailMap
+      camera={camera}
+      coveredTop={top + (outing?.course && !wide ? CUE_PANEL_HEIGHT : 0)}
+      route={trail?.geometry.coordinates}
+      pois={trail?.pois}
+      track={outing?.runs}
+      position={position}
+      onViewChange={(_, byUser) => byUser && setHeld({ camera, outingId: outing?.draft.id })}
+      onLocate={() => (lastFix ? setHeld(null) : attempt(locate().then(setLocated)))}
+    />
+  );
+  const cue = outing && <CuePanel outing={outing} />;
+  const panel = (
+    <ScrollView
+      style={wide ? undefined : { flexGrow: 0, maxHeight: '62%' }}
+      contentContainerStyle={{ gap: wide ? SPACE.xl : SPACE.s, padding: SPACE.l }}
+    >
+      {wide && cue}
+      {outing ? <LivePanel outing={outing} /> : <SetupPanel />}
+    </ScrollView>
+  );
+  if (wide) return <ColumnAndMap map={map}>{panel}</ColumnAndMap>;
+  return (
+    <Column grow role="main" style={{ backgroundColor: surface }}>
+      {map}
+      <View style={{ position: 'absolute', top: top + SPACE.m, left: SPACE.m, right: SPACE.m }}>{cue}</View>
+      {panel}
+    </Column>
+  );
+}

@@ -1,0 +1,65 @@
+import { type Fix, NEW_WALKER, stepWalker, type Walker, wanderOff } from '@switchback/core';
+import { type ReactNode, useEffect } from 'react';
+import { create } from 'zustand';
+import { attempt, Button, Column, Row, Segmented } from '@/ui';
+import { clockMs } from './outing';
+import { receiveFixes, useRecorder } from './recorder';
+
+const SPEEDS = { '1': '1×', '10': '10×', '60': '60×' };
+const TICK_MS = 250;
+const FIX_EVERY_MS = 1000;
+
+const useSimulator = create<{ speed: keyof typeof SPEEDS; walker: Walker }>(() => ({
+  speed: '10',
+  walker: NEW_WALKER,
+}));
+
+/** Feeds the recorder from a pretended walker, at the trail's own pace, while a simulated recording runs. */
+export function useSimulation(): void {
+  const running = useRecorder(({ outing }) => outing?.draft.simulated && outing.draft.state === 'recording');
+  useEffect(() => {
+    const { outing } = useRecorder.getState();
+    if (!running || !outing?.course || !outing.draft.trail) return;
+    const { course, guidance } = outing;
+    const stepM = (course.lengthM / outing.draft.trail.estimatedSec) * (FIX_EVERY_MS / 1000);
+    let t = clockMs(outing, Date.now());
+    let owedMs = 0;
+    useSimulator.setState({ walker: { ...NEW_WALKER, atM: guidance.doneM } });
+    const timer = setInterval(() => {
+      let { walker } = useSimulator.getState();
+      const fixes: Fix[] = [];
+      for (
+        owedMs += TICK_MS * Number(useSimulator.getState().speed);
+        owedMs >= FIX_EVERY_MS;
+        owedMs -= FIX_EVERY_MS
+      ) {
+        if (walker.atM >= course.lengthM) break;
+        [walker, fixes[fixes.length]] = stepWalker(course, walker, stepM, (t += FIX_EVERY_MS));
+      }
+      useSimulator.setState({ walker });
+      attempt(receiveFixes(fixes));
+    }, TICK_MS);
+    return () => clearInterval(timer);
+  }, [running]);
+}
+
+export function SimulatorControls(): ReactNode {
+  const speed = useSimulator((state) => state.speed);
+  const wander = (): void => {
+    const course = useRecorder.getState().outing?.course;
+    if (course) useSimulator.setState(({ walker }) => ({ walker: wanderOff(course, walker) }));
+  };
+  return (
+    <Row>
+      <Column grow>
+        <Segmented
+          label="Speed of the simulated walk"
+          options={SPEEDS}
+          value={speed}
+          onChange={(next) => useSimulator.setState({ speed: next })}
+        />
+      </Column>
+      <Button icon="simulate" label="Wander off" onPress={wander} />
+    </Row>
+  );
+}

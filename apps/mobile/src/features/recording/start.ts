@@ -1,0 +1,49 @@
+import type { Trail } from '@switchback/api';
+import { router } from 'expo-router';
+import { create } from 'zustand';
+import { asMember } from '@/features/session';
+import { askForLocation, type LocationAccess, locationAccess } from '@/platform/location';
+import { askForBackgroundLocation } from '@/platform/tracking';
+import { attempt, toast } from '@/ui';
+import type { Draft } from './outing';
+import { startRecording, useRecorder } from './recorder';
+
+/** What the Record screen has ready before a recording starts. */
+export const useSetup = create<Pick<Draft, 'type' | 'trail'> & { access: LocationAccess | null }>(() => ({
+  type: 'hike',
+  trail: null,
+  access: null,
+}));
+
+export async function checkLocationAccess(): Promise<void> {
+  useSetup.setState({ access: await locationAccess() });
+}
+
+async function mayTrack(): Promise<boolean> {
+  const access = await askForLocation();
+  useSetup.setState({ access });
+  if (access === 'granted') await askForBackgroundLocation();
+  return access === 'granted';
+}
+
+export function start(simulated = false): void {
+  const begin = async (userId: string): Promise<void> => {
+    if (!simulated && !(await mayTrack())) return;
+    const { type, trail } = useSetup.getState();
+    await startRecording(userId, { type, trail, simulated });
+    useSetup.setState({ trail: null });
+  };
+  asMember('record your outing', (member) => attempt(begin(member.id)));
+}
+
+/** Opens Record with a trail to follow. A simulated walk starts at once. */
+export function navigateTrail(trail: Trail, { simulated = false } = {}): void {
+  asMember('navigate this trail', () => {
+    if (useRecorder.getState().outing) toast('Finish and save your current recording first.');
+    else {
+      useSetup.setState({ trail, type: trail.activities[0] ?? 'hike' });
+      if (simulated) start(true);
+    }
+    router.dismissTo('/record');
+  });
+}

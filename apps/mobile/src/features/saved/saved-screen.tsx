@@ -1,0 +1,131 @@
+import { FlashList } from '@shopify/flash-list';
+import { decodePolyline } from '@switchback/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActivityRow, useActivities } from '@/features/activities';
+import { useFavorites } from '@/features/favorites';
+import { TrailMap, useTrackCamera } from '@/features/map';
+import { OfflineBanner } from '@/features/server';
+import { LapsedSessionBanner, promptSignIn, useSession } from '@/features/session';
+import { openTrail, TrailRow } from '@/features/trail';
+import {
+  Banner,
+  Column,
+  ColumnAndMap,
+  EmptyState,
+  LoadingRows,
+  PageTitle,
+  Segmented,
+  SPACE,
+  useColours,
+  useIsWide,
+} from '@/ui';
+
+const LISTS = { favorites: 'Favourites', activities: 'Activities' };
+
+function Favorites(): ReactNode {
+  const { data: trails } = useFavorites();
+  if (!trails) return <LoadingRows />;
+  const empty = (
+    <EmptyState
+      icon="saved"
+      title="No favourites yet"
+      text="Save a trail, and it stays on this device for when there is no signal."
+      action={{ label: 'Explore trails', onPress: () => router.navigate('/') }}
+    />
+  );
+  return (
+    <FlashList
+      data={trails}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <TrailRow trail={item} />}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+function Activities(): ReactNode {
+  const { activities, error } = useActivities();
+  if (!activities) return <LoadingRows />;
+  const empty = error ? (
+    <Column style={{ padding: SPACE.l }}>
+      <Banner text={`Your activities from other devices cannot be loaded. ${error.message}`} />
+    </Column>
+  ) : (
+    <EmptyState
+      icon="record"
+      title="No activities yet"
+      text="Record a hike, a ride or a run, and look back on it here."
+      action={{ label: 'Record an outing', onPress: () => router.navigate('/record') }}
+    />
+  );
+  return (
+    <FlashList
+      data={activities}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ActivityRow activity={item} />}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+function SavedMap({ list }: { list: keyof typeof LISTS }): ReactNode {
+  const trails = useFavorites().data;
+  const { activities } = useActivities();
+  const outlines = JSON.stringify(
+    (list === 'favorites'
+      ? trails?.map(({ outline }) => outline)
+      : activities?.flatMap((activity) => activity.outlines)) ?? [],
+  );
+  const lines = useMemo(() => (JSON.parse(outlines) as string[]).map(decodePolyline), [outlines]);
+  return (
+    <TrailMap
+      camera={useTrackCamera(lines)}
+      onTrailPress={openTrail}
+      {...(list === 'favorites' ? { trails } : { track: lines })}
+    />
+  );
+}
+
+export function SavedScreen(): ReactNode {
+  const wide = useIsWide();
+  const { top } = useSafeAreaInsets();
+  const { surface } = useColours();
+  const signedIn = useSession(({ member }) => member !== null);
+  const list = useLocalSearchParams().list === 'activities' ? 'activities' : 'favorites';
+  const guest = (
+    <EmptyState
+      icon="saved"
+      title="Keep your trails"
+      text="Sign in to save favourites and record your outings."
+      action={{ label: 'Sign in', onPress: promptSignIn }}
+    />
+  );
+  const content = (
+    <>
+      <Column gap="m" style={{ padding: SPACE.l, paddingTop: SPACE.xl }}>
+        <PageTitle>Saved</PageTitle>
+        {signedIn && (
+          <Segmented
+            label="List"
+            options={LISTS}
+            value={list}
+            onChange={(next) => router.setParams({ list: next })}
+          />
+        )}
+        <OfflineBanner text="This is what is on your device." />
+        <LapsedSessionBanner />
+      </Column>
+      {!signedIn ? guest : list === 'favorites' ? <Favorites /> : <Activities />}
+    </>
+  );
+  if (wide) return <ColumnAndMap map={<SavedMap list={list} />}>{content}</ColumnAndMap>;
+  return (
+    <Column grow role="main" style={{ paddingTop: top, backgroundColor: surface }}>
+      {content}
+    </Column>
+  );
+}

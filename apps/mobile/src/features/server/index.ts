@@ -1,0 +1,3 @@
+export { onReconnect, openApi, useConnection, watchConnection, watchedClient } from './connection';
+export { OfflineBanner } from './offline-banner';
+export { keepCopy, queryClient, remembered, serverOrLocal, useMeta } from './queries';

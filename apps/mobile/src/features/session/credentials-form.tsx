@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  ApiError,
+  MIN_PASSWORD_LENGTH,
+  type Session,
+  signInForm,
+  signUpForm,
+  UnreachableError,
+} from '@switchback/api';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { usePreferences } from '@/features/preferences';
+import { openApi } from '@/features/server';
+import { TOKEN_IN_COOKIE } from '@/platform/refresh-token';
+import { Banner, Button, Checkbox, Column, FieldError, FormField } from '@/ui';
+
+const TERMS =
+  'I accept the terms: trails and maps can be wrong, I go at my own risk, and I post nothing unlawful or abusive.';
+
+/** Signing in shares the form, and asks nothing of the fields that it does not show. */
+const signInFields = signInForm.extend({ displayName: z.string(), acceptTerms: z.boolean() });
+
+export function CredentialsForm({
+  isNew,
+  onSession,
+}: {
+  isNew: boolean;
+  onSession: (session: Session) => Promise<void>;
+}): ReactNode {
+  const { control, handleSubmit } = useForm<z.infer<typeof signInFields>>({
+    resolver: zodResolver(isNew ? signUpForm : signInFields),
+    defaultValues: { email: '', password: '', displayName: '', acceptTerms: false },
+  });
+  const send = useMutation({
+    mutationFn: async (fields: z.infer<typeof signInFields>) => {
+      const body = { ...fields, units: usePreferences.getState().units, useCookie: TOKEN_IN_COOKIE };
+      await onSession(await (isNew ? openApi.signUp({ body }) : openApi.signIn({ body })));
+    },
+  });
+  const submit = (): void => void handleSubmit((fields) => send.mutate(fields))();
+  const unreachable = send.error instanceof UnreachableError;
+  return (
+    <Column gap="m">
+      {isNew && <FormField control={control} name="displayName" label="Name" autoComplete="name" />}
+      <FormField
+        control={control}
+        name="email"
+        label="Email"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="email"
+      />
+      <FormField
+        control={control}
+        name="password"
+        label="Password"
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+        placeholder={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters` : ''}
+        onSubmitEditing={submit}
+      />
+      {isNew && (
+        <Controller
+          control={control}
+          name="acceptTerms"
+          render={({ field, fieldState }) => (
+            <Column>
+              <Checkbox label={TERMS} on={field.value} onChange={field.onChange} />
+              <FieldError message={fieldState.error?.message} />
+            </Column>
+          )}
+        />
+      )}
+      {send.error && (
+        <Banner icon={send.error instanceof ApiError ? 'warning' : 'offline'} text={send.error.message} />
+      )}
+      <Button
+        look="main"
+        label={unreachable ? 'Try again' : isNew ? 'Create account' : 'Sign in'}
+        busy={send.isPending}
+        onPress={submit}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,4 @@
+export { DemoAccounts } from './demo-accounts';
+export { asMember, promptSignIn } from './prompt';
+export { api, beginSession, confirmMember, restoreSession, signOut, useSession } from './session';
+export { LapsedSessionBanner, SignInDialog } from './sign-in-dialog';

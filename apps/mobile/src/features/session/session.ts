@@ -1,0 +1,84 @@
+import { ApiError, createClient, type Session, type User } from '@switchback/api';
+import { create } from 'zustand';
+import { openApi, watchedClient } from '@/features/server';
+import { readDocument, writeDocument } from '@/platform/documents';
+import { keepRefreshToken, readRefreshToken } from '@/platform/refresh-token';
+import { API_URL } from '@/platform/server-address';
+
+interface SessionState {
+  member: User | null;
+  /** When the server last vouched for the member and their plan. */
+  confirmedAtMs: number;
+  /** The server has ended the session. The member keeps everything on the phone, and can still record. */
+  lapsed: boolean;
+}
+
+const GUEST: SessionState = { member: null, confirmedAtMs: 0, lapsed: false };
+
+export const useSession = create<SessionState>(() => GUEST);
+
+let accessToken: string | null = null;
+let refreshing: Promise<string | null> | null = null;
+let restored: Promise<void> | undefined;
+
+function change(state: Partial<SessionState>): Promise<void> {
+  useSession.setState(state);
+  return writeDocument('session', useSession.getState());
+}
+
+export function restoreSession(): Promise<void> {
+  return (restored ??= readDocument<SessionState>('session').then((state) =>
+    useSession.setState(state ?? GUEST),
+  ));
+}
+
+export async function beginSession(session: Session): Promise<void> {
+  await keepRefreshToken(session.refreshToken);
+  accessToken = session.accessToken;
+  await change({ member: session.user, confirmedAtMs: Date.now(), lapsed: false });
+}
+
+async function refresh(): Promise<string | null> {
+  const { member } = useSession.getState();
+  const stillSignedIn = (): boolean => useSession.getState().member?.id === member?.id;
+  try {
+    const session = await openApi.refresh({ body: { refreshToken: await readRefreshToken() } });
+    if (stillSignedIn()) await beginSession(session);
+  } catch (error) {
+    // Only the server's own refusal ends a session. No signal never does.
+    if (!(error instanceof ApiError && error.status === 401)) throw error;
+    if (stillSignedIn()) {
+      accessToken = null;
+      await change({ lapsed: true });
+    }
+  }
+  return accessToken;
+}
+
+/** Requests that need a new token at the same time share one refresh. */
+function renewToken(refused: string | null): Promise<string | null> {
+  const { member, lapsed } = useSession.getState();
+  if (!member || lapsed) return Promise.resolve(null);
+  if (accessToken !== refused) return Promise.resolve(accessToken);
+  return (refreshing ??= refresh().finally(() => (refreshing = null)));
+}
+
+/** The API, as the member who is signed in or as a guest. */
+export const api = watchedClient(
+  createClient({ apiUrl: API_URL, accessToken: () => renewToken(null), renewToken }),
+);
+
+export function confirmMember(member: User): Promise<void> {
+  return useSession.getState().member?.id === member.id
+    ? change({ member, confirmedAtMs: Date.now() })
+    : Promise.resolve();
+}
+
+export async function signOut(): Promise<void> {
+  const refreshToken = await readRefreshToken();
+  accessToken = null;
+  await keepRefreshToken(null);
+  await change(GUEST);
+  // With no signal, the session is left to expire on the server.
+  await openApi.signOut({ body: { refreshToken } }).catch(() => undefined);
+}

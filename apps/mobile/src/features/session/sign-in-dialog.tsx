@@ -1,0 +1,43 @@
+import type { Session } from '@switchback/api';
+import { type ReactNode, useState } from 'react';
+import { Banner, Dialog, Segmented } from '@/ui';
+import { CredentialsForm } from './credentials-form';
+import { DemoAccounts } from './demo-accounts';
+import { promptSignIn, useSignInPrompt } from './prompt';
+import { beginSession, useSession } from './session';
+
+const MODES = { signIn: 'I have an account', signUp: "I'm new" };
+
+const close = (): void => useSignInPrompt.setState({ prompt: null });
+
+export function SignInDialog(): ReactNode {
+  const { prompt } = useSignInPrompt();
+  const [mode, setMode] = useState<keyof typeof MODES>('signIn');
+  if (!prompt) return null;
+  const complete = async (session: Session): Promise<void> => {
+    await beginSession(session);
+    const stillWanted = useSignInPrompt.getState().prompt === prompt;
+    close();
+    setMode('signIn');
+    if (stillWanted) prompt.then?.(session.user);
+  };
+  return (
+    <Dialog title={prompt.title} onClose={close}>
+      <Segmented label="Account" options={MODES} value={mode} onChange={setMode} />
+      <CredentialsForm isNew={mode === 'signUp'} onSession={complete} />
+      <DemoAccounts onSession={complete} />
+    </Dialog>
+  );
+}
+
+export function LapsedSessionBanner(): ReactNode {
+  const { lapsed } = useSession();
+  return (
+    lapsed && (
+      <Banner
+        text="Sign in again to sync. Nothing is lost."
+        action={{ label: 'Sign in', onPress: () => promptSignIn('Sign in again') }}
+      />
+    )
+  );
+}

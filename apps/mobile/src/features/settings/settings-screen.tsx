@@ -1,0 +1,109 @@
+import type { User } from '@switchback/api';
+import { ATTRIBUTION } from '@switchback/cartography';
+import { TIER_NAMES, type Units } from '@switchback/core';
+import type { ReactNode } from 'react';
+import { PRIVACY_NAMES } from '@/features/activities';
+import { useTier } from '@/features/plans';
+import { setPreferences, usePreferences } from '@/features/preferences';
+import { useRecorder } from '@/features/recording';
+import { OfflineBanner } from '@/features/server';
+import {
+  api,
+  confirmMember,
+  LapsedSessionBanner,
+  promptSignIn,
+  signOut,
+  useSession,
+} from '@/features/session';
+import { attempt, Button, Checkbox, Column, Page, Section, Segmented, Text } from '@/ui';
+
+const UNIT_NAMES: Record<Units, string> = { metric: 'Kilometres', imperial: 'Miles' };
+const APPEARANCES = { system: 'Automatic', light: 'Light', dark: 'Dark' };
+
+const updateAccount = async (body: Partial<Pick<User, 'units' | 'defaultPrivacy'>>): Promise<void> =>
+  confirmMember(await api.updateMe({ body }));
+
+function Account({ member }: { member: User }): ReactNode {
+  const tier = useTier();
+  const recording = useRecorder(({ outing }) => outing?.draft.state === 'recording');
+  const until =
+    tier !== 'free' && member.tierExpiresAt
+      ? ` until ${new Date(member.tierExpiresAt).toLocaleDateString(undefined, { dateStyle: 'medium' })}`
+      : '';
+  return (
+    <>
+      <Column>
+        <Text kind="heading">{member.displayName}</Text>
+        <Text colour="inkMuted">
+          {member.email} · {TIER_NAMES[tier]} plan{until}
+          {member.role === 'moderator' && ' · Moderator'}
+        </Text>
+      </Column>
+      <LapsedSessionBanner />
+      <Button
+        label={recording ? 'Pause your recording to sign out' : 'Sign out'}
+        disabled={recording}
+        onPress={() => attempt(signOut())}
+      />
+    </>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const { member } = useSession();
+  const { units, appearance, voice } = usePreferences();
+  const chooseUnits = (next: Units): void => {
+    attempt(setPreferences({ units: next }));
+    // The choice holds on this device whether or not the account hears of it.
+    if (member) updateAccount({ units: next }).catch(() => undefined);
+  };
+  return (
+    <Page title="Settings">
+      <OfflineBanner text="Changes to your account need a connection." />
+      <Section title="Account">
+        {member ? (
+          <Account member={member} />
+        ) : (
+          <>
+            <Text colour="inkMuted">Sign in to save trails and record your outings.</Text>
+            <Button look="brand" label="Sign in" onPress={promptSignIn} />
+          </>
+        )}
+      </Section>
+      <Section title="Units">
+        <Segmented label="Units" options={UNIT_NAMES} value={units} onChange={chooseUnits} />
+      </Section>
+      {member && (
+        <Section title="Who can see new activities">
+          <Segmented
+            label="Who can see new activities"
+            options={PRIVACY_NAMES}
+            value={member.defaultPrivacy}
+            onChange={(defaultPrivacy) => attempt(updateAccount({ defaultPrivacy }))}
+          />
+        </Section>
+      )}
+      <Section title="Appearance">
+        <Segmented
+          label="Appearance"
+          options={APPEARANCES}
+          value={appearance}
+          onChange={(next) => attempt(setPreferences({ appearance: next }))}
+        />
+      </Section>
+      <Section title="Guidance">
+        <Checkbox
+          label="Speak turns and alerts"
+          on={voice}
+          onChange={(on) => attempt(setPreferences({ voice: on }))}
+        />
+      </Section>
+      <Section title="Credits">
+        <Text colour="inkMuted">
+          Maps and trails {ATTRIBUTION}, under the Open Database Licence. World map from Natural Earth. Map
+          icons from Maki. Set in Source Sans 3.
+        </Text>
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,80 @@
+import { Image } from 'expo-image';
+import { router, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRecorder } from '@/features/recording';
+import { Icon, type IconName, RADIUS, SPACE, Text, Touchable, useColours } from '@/ui';
+import logo from '../../../assets/icon.png';
+
+const TABS: { path: string; name: string; icon: IconName }[] = [
+  { path: '/', name: 'Explore', icon: 'explore' },
+  { path: '/record', name: 'Record', icon: 'record' },
+  { path: '/saved', name: 'Saved', icon: 'saved' },
+  { path: '/settings', name: 'Settings', icon: 'settings' },
+];
+
+const RECORD_NAMES = { recording: 'Recording', paused: 'Paused', finished: 'Unsaved' };
+
+/** The tabs: a bar along the bottom, or a `rail` down the side of a wide screen. */
+export function NavigationBar({ rail }: { rail?: boolean }): ReactNode {
+  const colours = useColours();
+  const insets = useSafeAreaInsets();
+  const pathname = usePathname();
+  const state = useRecorder(({ outing }) => outing?.draft.state);
+  const shape = rail
+    ? ({ width: 88, gap: SPACE.s, paddingTop: insets.top + SPACE.l, borderRightWidth: 1 } as const)
+    : ({ flexDirection: 'row', paddingBottom: insets.bottom, borderTopWidth: 1 } as const);
+  return (
+    <View
+      role="navigation"
+      style={{
+        ...shape,
+        borderColor: colours.line,
+        backgroundColor: rail ? colours.ground : colours.surface,
+      }}
+    >
+      {rail && (
+        <Image
+          source={logo}
+          alt="Switchback"
+          style={{
+            width: 48,
+            height: 48,
+            alignSelf: 'center',
+            marginBottom: SPACE.m,
+            borderRadius: RADIUS.control,
+          }}
+        />
+      )}
+      {TABS.map(({ path, name, icon }) => {
+        const current = pathname === path;
+        const live = path === '/record' ? state : undefined;
+        const ink = live ? 'danger' : current ? 'brand' : 'inkMuted';
+        return (
+          <Touchable
+            key={path}
+            role="link"
+            aria-current={current ? 'page' : undefined}
+            onPress={() => (router.canDismiss() ? router.dismissTo(path) : router.navigate(path))}
+            style={{ flex: rail ? undefined : 1, alignItems: 'center', paddingVertical: SPACE.xs + 2 }}
+          >
+            <View
+              style={{
+                paddingVertical: SPACE.xs,
+                paddingHorizontal: SPACE.l,
+                borderRadius: RADIUS.pill,
+                backgroundColor: current ? colours.brand : undefined,
+              }}
+            >
+              <Icon name={icon} size={22} colour={current ? 'onBrand' : ink} />
+            </View>
+            <Text kind="label" colour={ink} maxFontSizeMultiplier={1.3}>
+              {live ? RECORD_NAMES[live] : name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

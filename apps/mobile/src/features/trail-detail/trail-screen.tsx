@@ -1,0 +1,65 @@
+import type { Trail } from '@switchback/api';
+import type { Position } from '@switchback/core';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useMemo, useState } from 'react';
+import { SaveButton } from '@/features/favorites';
+import { TrailMap } from '@/features/map';
+import { navigateTrail } from '@/features/recording';
+import { useMeta } from '@/features/server';
+import { RoutePicture, trailQuery } from '@/features/trail';
+import { openDirections } from '@/platform/directions';
+import { attempt, Button, DetailPage, PendingPage } from '@/ui';
+import { TrailFacts } from './trail-facts';
+
+function TrailPage({ trail }: { trail: Trail }): ReactNode {
+  const demo = useMeta().data?.demo;
+  const [pointed, setPointed] = useState<Position | null>(null);
+  const camera = useMemo(() => ({ bbox: trail.bbox }), [trail.bbox]);
+  const line = trail.geometry.coordinates;
+  return (
+    <DetailPage
+      map={(coveredTop) => (
+        <TrailMap
+          camera={camera}
+          coveredTop={coveredTop}
+          route={line}
+          pois={trail.pois}
+          marker={pointed ?? line[0]}
+        />
+      )}
+      picture={<RoutePicture shape="wide" trail={trail} outlines={[trail.outline]} />}
+      actions={
+        <>
+          <SaveButton trail={trail} />
+          <Button
+            icon="directions"
+            label="Directions"
+            onPress={() => attempt(openDirections(trail.trailhead))}
+          />
+          <Button grow look="main" icon="navigate" label="Navigate" onPress={() => navigateTrail(trail)} />
+        </>
+      }
+    >
+      <TrailFacts trail={trail} onPoint={setPointed}>
+        {demo && (
+          <Button
+            icon="simulate"
+            label="Simulate this walk"
+            onPress={() => navigateTrail(trail, { simulated: true })}
+          />
+        )}
+      </TrailFacts>
+    </DetailPage>
+  );
+}
+
+export function TrailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: trail, error, refetch } = useQuery(trailQuery(id));
+  return trail ? (
+    <TrailPage trail={trail} />
+  ) : (
+    <PendingPage title="This trail cannot be shown" error={error} onRetry={refetch} />
+  );
+}

@@ -1,0 +1,6 @@
+export { ElevationProfile } from './elevation-profile';
+export { PictureRow, ROW_PICTURE } from './picture-row';
+export { RoutePicture } from './route-picture';
+export { trailQuery } from './trail-query';
+export { openTrail, TrailGrade, TrailRow } from './trail-row';
+export * from './words';

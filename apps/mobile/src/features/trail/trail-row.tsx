@@ -1,0 +1,63 @@
+import { distance, estimatedDuration, height, measureText, type TrailSummary } from '@switchback/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useUnits } from '@/features/preferences';
+import { Icon, Row, Text } from '@/ui';
+import { PictureRow, ROW_PICTURE } from './picture-row';
+import { ProfileShape } from './profile-shape';
+import { RoutePicture } from './route-picture';
+import { ACTIVITY_NAMES, DIFFICULTY_NAMES, ROUTE_TYPE_NAMES } from './words';
+
+export function openTrail(id: string): void {
+  router.push({ pathname: '/trail/[id]', params: { id } });
+}
+
+export function TrailGrade({ trail: { difficulty, activities } }: { trail: TrailSummary }): ReactNode {
+  return (
+    <Row gap="xs" grow>
+      <Icon
+        filled
+        name={difficulty}
+        size={12}
+        colour={difficulty === 'easy' ? 'brand' : difficulty === 'moderate' ? 'position' : 'ink'}
+      />
+      <Text kind="label">
+        {DIFFICULTY_NAMES[difficulty]} {ACTIVITY_NAMES[activities[0] ?? 'hike'].toLowerCase()}
+      </Text>
+    </Row>
+  );
+}
+
+export function TrailRow({
+  trail,
+  onHover,
+}: {
+  trail: TrailSummary;
+  onHover?: (trail: TrailSummary | null) => void;
+}): ReactNode {
+  const units = useUnits();
+  const figures = [
+    measureText(distance(trail.lengthM, units)),
+    trail.gainM !== null && `${measureText(height(trail.gainM, units))} up`,
+    estimatedDuration(trail.estimatedSec),
+  ];
+  return (
+    <PictureRow
+      picture={<RoutePicture shape="square" trail={trail} outlines={[trail.outline]} style={ROW_PICTURE} />}
+      onPress={() => openTrail(trail.id)}
+      onHover={(hovering) => onHover?.(hovering ? trail : null)}
+    >
+      <Text kind="row" numberOfLines={2}>
+        {trail.name}
+      </Text>
+      <Text kind="caption" colour="inkMuted" numberOfLines={1}>
+        {[ROUTE_TYPE_NAMES[trail.routeType], trail.areaName].filter(Boolean).join(' · ')}
+      </Text>
+      <Text>{figures.filter(Boolean).join(' · ')}</Text>
+      <Row>
+        <TrailGrade trail={trail} />
+        {trail.profile.length > 0 && <ProfileShape heights={trail.profile} width={72} height={20} />}
+      </Row>
+    </PictureRow>
+  );
+}

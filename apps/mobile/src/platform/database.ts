@@ -1,0 +1,51 @@
+import { type DB, openAsync, type Scalar } from '@op-engineering/op-sqlite';
+import { create } from 'zustand';
+import { claimDatabase } from './database-lock';
+import { takingTurns } from './in-turn';
+import { MIGRATIONS } from './migrations';
+
+export type Statement = [sql: string, values?: Scalar[]];
+
+export const useDatabaseWait = create(() => ({ openInAnotherTab: false }));
+
+async function runTogether(db: DB, statements: Statement[]): Promise<void> {
+  await db.execute('begin');
+  try {
+    for (const [sql, values] of statements) await db.execute(sql, values);
+    await db.execute('commit');
+  } catch (error) {
+    // After some failures, such as a full disk, SQLite has rolled back by itself.
+    await db.execute('rollback').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function open(): Promise<DB> {
+  await claimDatabase(() => useDatabaseWait.setState({ openInAnotherTab: true }));
+  const db = await openAsync({ name: 'switchback.sqlite' });
+  const version = Number(
+    (await db.execute('select user_version from pragma_user_version')).rows[0]?.user_version,
+  );
+  if (version > MIGRATIONS.length)
+    throw new Error('Your data was saved by a newer Switchback. Update the app to open it.');
+  const steps = MIGRATIONS.slice(version).flat();
+  if (steps.length > 0)
+    await runTogether(
+      db,
+      [...steps, `pragma user_version = ${MIGRATIONS.length}`].map((sql) => [sql]),
+    );
+  return db;
+}
+
+let opened: Promise<DB> | undefined;
+/** There is one connection, so nothing else may run while a transaction is open on it. */
+const inTurn = takingTurns();
+
+export function select<Row>(sql: string, values: Scalar[] = []): Promise<Row[]> {
+  return inTurn(async () => (await (await (opened ??= open())).execute(sql, values)).rows as Row[]);
+}
+
+/** Runs the statements as one transaction. */
+export function write(...statements: Statement[]): Promise<void> {
+  return inTurn(async () => runTogether(await (opened ??= open()), statements));
+}

@@ -1,0 +1,36 @@
+import type { Fix, Position } from '@switchback/core';
+import * as Location from 'expo-location';
+
+export type LocationAccess = 'granted' | 'denied' | 'unasked';
+
+const ACCESS: Record<Location.PermissionStatus, LocationAccess> = {
+  granted: 'granted',
+  denied: 'denied',
+  undetermined: 'unasked',
+};
+
+export async function locationAccess(): Promise<LocationAccess> {
+  return ACCESS[(await Location.getForegroundPermissionsAsync()).status];
+}
+
+export async function askForLocation(): Promise<LocationAccess> {
+  return ACCESS[(await Location.requestForegroundPermissionsAsync()).status];
+}
+
+export async function currentPosition(): Promise<Position> {
+  const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+  return [coords.longitude, coords.latitude];
+}
+
+export function toFix({ coords, timestamp }: Location.LocationObject): Fix {
+  const hasHeight = (coords.altitudeAccuracy ?? 0) > 0;
+  return {
+    lon: coords.longitude,
+    lat: coords.latitude,
+    ele: hasHeight ? coords.altitude : null,
+    eleSource: 'gps',
+    t: Math.round(timestamp),
+    // A live fix of unknown accuracy is not to be trusted.
+    acc: coords.accuracy ?? 0,
+  };
+}

@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import {
+  ActivityIndicator,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { type Colour, FLOATING, RADIUS, SPACE, TARGET, useColours } from './theme';
+
+/** Anything that can be pressed, and shows it. */
+export function Touchable({
+  style,
+  disabled,
+  ...props
+}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [style, { opacity: disabled ? 0.45 : pressed ? 0.65 : 1 }]}
+      {...props}
+    />
+  );
+}
+
+const LOOKS = {
+  main: ['accent', 'onAccent'],
+  brand: ['brand', 'onBrand'],
+  plain: ['sunken', 'ink'],
+  quiet: [null, 'brand'],
+  danger: [null, 'danger'],
+} as const satisfies Record<string, [ground: Colour | null, ink: Colour]>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  look?: keyof typeof LOOKS;
+  /** Large enough for a gloved thumb. */
+  glove?: boolean;
+  grow?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  look = 'plain',
+  glove,
+  grow,
+  busy,
+  disabled,
+}: ButtonProps): ReactNode {
+  const colours = useColours();
+  const [ground, ink] = LOOKS[look];
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled === true || busy}
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        flexGrow: grow ? 1 : 0,
+        gap: SPACE.s,
+        minHeight: glove ? TARGET.glove : TARGET.normal + SPACE.xs,
+        paddingHorizontal: SPACE.m,
+        borderRadius: RADIUS.control,
+        backgroundColor: ground ? colours[ground] : undefined,
+      }}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colours[ink]} />
+      ) : (
+        icon && <Icon name={icon} colour={ink} size={glove ? 24 : 20} />
+      )}
+      <Text kind={glove ? 'heading' : 'strong'} colour={ink}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  floating,
+  on,
+}: Pick<ButtonProps, 'label' | 'onPress'> & { icon: IconName; floating?: boolean; on?: boolean }): ReactNode {
+  const colours = useColours();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[
+        {
+          width: TARGET.normal,
+          height: TARGET.normal,
+          borderRadius: RADIUS.pill,
+          alignItems: 'center',
+          justifyContent: 'center',
+        },
+        floating && { ...FLOATING, backgroundColor: on ? colours.brand : colours.surface },
+      ]}
+    >
+      <Icon name={icon} size={22} colour={on ? 'onBrand' : 'ink'} />
+    </Touchable>
+  );
+}

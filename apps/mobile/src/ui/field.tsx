@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Column } from './layout';
+import { Text, TYPE } from './text';
+import { RADIUS, SPACE, TARGET, useColours } from './theme';
+
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  return message ? (
+    <Text kind="label" colour="danger" role="alert">
+      {message}
+    </Text>
+  ) : null;
+}
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  error?: string | undefined;
+}
+
+export function Field({ label, error, ...input }: FieldProps): ReactNode {
+  const colours = useColours();
+  return (
+    <Column gap="xs">
+      <Text kind="label" colour="inkMuted">
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colours.inkMuted}
+        style={{
+          ...TYPE.body,
+          color: colours.ink,
+          minHeight: TARGET.normal + SPACE.xs,
+          paddingHorizontal: SPACE.m,
+          borderRadius: RADIUS.picture,
+          borderWidth: 1,
+          borderColor: error ? colours.danger : colours.inkMuted,
+          backgroundColor: colours.surface,
+        }}
+        {...input}
+      />
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+export function FormField<Form extends FieldValues>({
+  control,
+  name,
+  ...props
+}: FieldProps & { control: Control<Form>; name: FieldPath<Form> }): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

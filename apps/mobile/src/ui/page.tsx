@@ -1,0 +1,136 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { ErrorState, LoadingRows } from './states';
+import { Text } from './text';
+import { COLUMN_WIDTH, SPACE, useColours, useIsWide } from './theme';
+
+const READING_WIDTH = 640;
+
+export function PageTitle({ children }: { children: string }): ReactNode {
+  return (
+    <Text kind="title" role="heading" aria-level={1}>
+      {children}
+    </Text>
+  );
+}
+
+/** A screen without a map: one column of a width that reads well. */
+export function Page({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Column grow role="main" style={{ paddingTop: top, backgroundColor: useColours().ground }}>
+      <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
+        <Column
+          gap="xl"
+          style={{
+            width: '100%',
+            maxWidth: READING_WIDTH,
+            alignSelf: 'center',
+            padding: SPACE.l,
+            paddingVertical: SPACE.xl,
+          }}
+        >
+          <PageTitle>{title}</PageTitle>
+          {children}
+        </Column>
+      </ScrollView>
+    </Column>
+  );
+}
+
+/** The wide layout of every screen with a map: a column, and the map beside it. */
+export function ColumnAndMap({ map, children }: { map: ReactNode; children: ReactNode }): ReactNode {
+  const colours = useColours();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Row grow role="main" style={{ gap: 0, alignItems: 'stretch', backgroundColor: colours.surface }}>
+      <View
+        style={{
+          width: COLUMN_WIDTH,
+          paddingTop: top,
+          paddingBottom: bottom,
+          borderRightWidth: 1,
+          borderColor: colours.line,
+          zIndex: 1,
+        }}
+      >
+        {children}
+      </View>
+      <Column grow>{map}</Column>
+    </Row>
+  );
+}
+
+/** A page opened by a link has nothing to go back to. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Stands in for a detail page until its data is there, or says why it is not. */
+export function PendingPage({
+  title,
+  error,
+  onRetry,
+}: {
+  title: string;
+  error: Error | null;
+  onRetry: () => unknown;
+}): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Column
+      grow
+      role="main"
+      style={{ padding: SPACE.m, paddingTop: top + SPACE.m, backgroundColor: useColours().surface }}
+    >
+      <IconButton label="Back" icon="back" onPress={goBack} />
+      {error ? <ErrorState title={title} error={error} onRetry={onRetry} /> : <LoadingRows />}
+    </Column>
+  );
+}
+
+interface DetailPageProps {
+  /** Gets the height of the status bar that lies over the map. */
+  map: (coveredTop: number) => ReactNode;
+  /** Heads the column on a wide screen, where the map has its own place. */
+  picture?: ReactNode;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen about one line on the map: the map, a scrolling description, and actions that stay in reach. */
+export function DetailPage({ map, picture, actions, children }: DetailPageProps): ReactNode {
+  const colours = useColours();
+  const wide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const body = (
+    <Column grow>
+      {!wide && <View style={{ height: '38%', minHeight: 200 }}>{map(insets.top)}</View>}
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
+        {wide && (picture ?? <View style={{ height: SPACE.xxl + SPACE.xl }} />)}
+        <Column gap="xl" style={{ padding: SPACE.l, paddingBottom: SPACE.xxl }}>
+          {children}
+        </Column>
+      </ScrollView>
+      {actions && (
+        <Row wrap style={{ padding: SPACE.m, borderTopWidth: 1, borderColor: colours.line }}>
+          {actions}
+        </Row>
+      )}
+      <View style={{ position: 'absolute', top: SPACE.m + (wide ? 0 : insets.top), left: SPACE.m }}>
+        <IconButton floating label="Back" icon="back" onPress={goBack} />
+      </View>
+    </Column>
+  );
+  if (wide) return <ColumnAndMap map={map(insets.top)}>{body}</ColumnAndMap>;
+  return (
+    <Column grow role="main" style={{ paddingBottom: insets.bottom, backgroundColor: colours.surface }}>
+      {body}
+    </Column>
+  );
+}

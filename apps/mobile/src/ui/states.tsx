@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { RADIUS, SPACE, useColours } from './theme';
+
+interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+export function Banner({
+  text,
+  icon = 'warning',
+  calm,
+  action,
+}: {
+  text: string;
+  icon?: IconName;
+  calm?: boolean;
+  action?: Action;
+}): ReactNode {
+  const colours = useColours();
+  const ink = calm ? 'inkMuted' : 'warning';
+  return (
+    <Row
+      role="status"
+      style={{
+        paddingHorizontal: SPACE.m,
+        paddingVertical: action ? 0 : SPACE.s,
+        borderRadius: RADIUS.picture,
+        backgroundColor: calm ? colours.sunken : colours.warningGround,
+      }}
+    >
+      <Icon name={icon} size={18} colour={ink} />
+      <Text kind="label" colour={ink} style={{ flex: 1 }}>
+        {text}
+      </Text>
+      {action && <Button look="quiet" {...action} />}
+    </Row>
+  );
+}
+
+export function EmptyState({
+  icon,
+  title,
+  text,
+  action,
+}: {
+  icon: IconName;
+  title: string;
+  text: string;
+  action?: Action | undefined;
+}): ReactNode {
+  return (
+    <Column gap="m" style={{ alignItems: 'center', padding: SPACE.xl }}>
+      <View style={{ padding: SPACE.l, borderRadius: RADIUS.pill, backgroundColor: useColours().sunken }}>
+        <Icon name={icon} size={32} colour="brand" />
+      </View>
+      <Text kind="heading" role="heading" aria-level={2} style={{ textAlign: 'center' }}>
+        {title}
+      </Text>
+      <Text colour="inkMuted" style={{ textAlign: 'center', maxWidth: 340 }}>
+        {text}
+      </Text>
+      {action && <Button look="brand" {...action} />}
+    </Column>
+  );
+}
+
+export function ErrorState({
+  title,
+  error,
+  onRetry,
+}: {
+  title: string;
+  error: Error;
+  onRetry: () => unknown;
+}): ReactNode {
+  return (
+    <EmptyState
+      icon="offline"
+      title={title}
+      text={error.message}
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}
+
+/** The shape of a list while it loads. */
+export function LoadingRows(): ReactNode {
+  const block = { backgroundColor: useColours().sunken, borderRadius: RADIUS.picture };
+  return (
+    <Column role="progressbar" aria-label="Loading" gap="xl" style={{ padding: SPACE.l }}>
+      {[0.8, 0.6, 0.7].map((share) => (
+        <Row key={share} gap="m">
+          <View style={{ ...block, width: 96, height: 96 }} />
+          <Column gap="m" grow>
+            <View style={{ ...block, height: 18, width: `${share * 100}%` }} />
+            <View style={{ ...block, height: 14, width: '45%' }} />
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}
