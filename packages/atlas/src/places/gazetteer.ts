@@ -5,6 +5,7 @@ import { type DogRule, taggedHeightM } from '../paths';
 import { Districts, isDistrict } from './districts';
 import { type Feature, featuresOf, isNotable } from './features';
 import {
+  isGoal,
   isLocality,
   landmarkKindOf,
   settlementKindOf,
@@ -19,6 +20,8 @@ export interface Landmark extends Pick<Feature, 'id' | 'position' | 'outline' | 
   type: PoiType;
   name: string;
   isNamed: boolean;
+  /** Named, and worth a hike of its own. */
+  isGoal: boolean;
   /** It has a Wikipedia or Wikidata entry. */
   isNotable: boolean;
   eleM: number | null;
@@ -49,6 +52,9 @@ const AT_TRAILHEAD_M = 150;
 const AT_LOCALITY_M = 500;
 const NEAR_SETTLEMENT_M = 2500;
 const AREA_SETTLEMENT_M = 15_000;
+/** Further than this many times its reach from any settlement, the land is known by its nearest summit. */
+const AREA_REACHES = 5;
+const AREA_SUMMIT_M = 6000;
 const TITLE_SAMPLES = 200;
 /** Names such as "P3" and "Parking" say nothing of where they are. */
 const PARKING_WORDS =
@@ -78,7 +84,11 @@ export function buildGazetteer(extract: Extract, elevation: Elevation): Gazettee
     const kind = landmarkKindOf(feature.tags);
     const name = feature.name ?? kind?.plainName;
     if (!kind || !name) return [];
-    const standing = { isNamed: feature.name !== null, isNotable: isNotable(feature) };
+    const standing = {
+      isNamed: feature.name !== null,
+      isNotable: isNotable(feature),
+      isGoal: feature.name !== null && isGoal(feature.tags),
+    };
     return [{ id, type: kind.type, name, position, outline, sizeM, eleM: heightOf(feature), ...standing }];
   });
   const trailheads = features.flatMap(({ tags, position }): Trailhead[] => {
@@ -107,6 +117,13 @@ export function buildGazetteer(extract: Extract, elevation: Elevation): Gazettee
         reaches: distanceM / SETTLEMENTS[settlementKindOf(item.tags)!].reachM,
       }))
       .sort((a, b) => a.reaches - b.reaches)[0];
+
+  const summits = indexOf(({ tags }) => landmarkKindOf(tags)?.type === 'summit');
+  const surroundingsOf = (position: Position): string | null | undefined => {
+    const settlement = settlementAt(position, AREA_SETTLEMENT_M);
+    if (settlement && settlement.reaches <= AREA_REACHES) return settlement.name;
+    return summits.within(position, AREA_SUMMIT_M)[0]?.item.name ?? settlement?.name;
+  };
 
   const step = Math.ceil(named.length / TITLE_SAMPLES);
   const title = districts.titleOf(named.filter((_, i) => i % step === 0).map(({ position }) => position));
@@ -137,10 +154,7 @@ export function buildGazetteer(extract: Extract, elevation: Elevation): Gazettee
     },
     areaNameOf(positions) {
       const { local, wider } = districts.namesAt(positions[0]!);
-      return areaName(
-        districts.parkOf(positions) ?? local ?? settlementAt(positions[0]!, AREA_SETTLEMENT_M)?.name,
-        wider,
-      );
+      return areaName(districts.parkOf(positions) ?? local ?? surroundingsOf(positions[0]!), wider);
     },
     dogRuleAt: (position) => districts.dogRuleAt(position),
   };

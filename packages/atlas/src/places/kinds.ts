@@ -47,6 +47,14 @@ export function landmarkKindOf(tags: Tags): LandmarkKind | null {
   return tourism === 'picnic_site' ? kind('other', 'Picnic site') : null;
 }
 
+const GOAL_TYPES = new Set<PoiType | undefined>(['summit', 'hut', 'waterfall', 'lake', 'viewpoint']);
+const HISTORIC_GOALS = oneOf('castle ruins fort');
+
+/** Whether it is the kind of thing that people set out to walk to. */
+export function isGoal(tags: Tags): boolean {
+  return GOAL_TYPES.has(landmarkKindOf(tags)?.type) || HISTORIC_GOALS.has(tags.historic);
+}
+
 export type TrailheadKind = 'trailhead' | 'parking' | 'roadside' | 'stop' | 'village';
 
 const ROADSIDE = oneOf('street_side lane on_kerb half_on_kerb shoulder layby');

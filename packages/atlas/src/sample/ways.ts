@@ -16,6 +16,9 @@ const TRACK = {
   gradient: 0.07,
   tags: { highway: 'track', tracktype: 'grade2', surface: 'gravel', bicycle: 'yes', dog: 'yes' },
 };
+const LANE = { gradient: 0.07, tags: { highway: 'unclassified', surface: 'asphalt' } };
+/** The lakes that can be driven to, so that not every walk starts at sea level. */
+const LAKES_WITH_ROADS = 3;
 const PATH = { gradient: 0.16, tags: { highway: 'path', surface: 'ground' } };
 
 interface SignedRoute {
@@ -36,7 +39,12 @@ const aroundTheIsland = (sites: Site[]): Site[] => {
   return sites.toSorted((a, b) => angle(a) - angle(b));
 };
 
-function layOut(network: Network<Tags>, { heights, lakeDepth }: Terrain, sites: Sites): SignedRoute[] {
+function layOut(
+  osm: OsmDocument,
+  network: Network<Tags>,
+  { heights, lakeDepth }: Terrain,
+  sites: Sites,
+): SignedRoute[] {
   const join = (
     from: number,
     to: number,
@@ -66,7 +74,11 @@ function layOut(network: Network<Tags>, { heights, lakeDepth }: Terrain, sites: 
       join(cell, bank[(i + 1) % bank.length]!, PATH, `${name} Shore Path`);
     return { cell: bank[0]!, name };
   });
-  for (const lake of shores) {
+  for (const lake of shores.slice(0, LAKES_WITH_ROADS)) {
+    join(nearest(lake, villages, 1)[0]!.cell, lake.cell, LANE, `${lake.name} Road`);
+    osm.node(offsetBy(positionOf(lake.cell), 8, 8), { amenity: 'parking', name: `${lake.name} Car Park` });
+  }
+  for (const lake of shores.slice(LAKES_WITH_ROADS)) {
     const name = `${lake.name} Track`;
     routes.push({
       name,
@@ -105,7 +117,7 @@ function gradeOf({ cells }: Stretch<Tags>, heights: Float32Array): string {
 
 export function drawWays(osm: OsmDocument, terrain: Terrain, sites: Sites): void {
   const network = new Network<Tags>(terrain);
-  const routes = layOut(network, terrain, sites);
+  const routes = layOut(osm, network, terrain, sites);
   const ways = network.stretches().map((stretch) => {
     const grade: Tags =
       stretch.kind.highway === 'path' ? { sac_scale: gradeOf(stretch, terrain.heights) } : {};

@@ -1,5 +1,6 @@
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { TILE_SETS, type TileSet } from '@switchback/cartography';
+import { decodeGraphTile, encodeGraphTile, mergeOverlaps } from '@switchback/core';
 import { type ArchiveName, archivePath, readRegion } from '../region/files';
 import { type TileAddress, worldTileCutter } from '../tiles';
 import { type Archive, openArchive } from './archive';
@@ -13,6 +14,11 @@ export interface ServedTile {
 
 const ARCHIVES: ArchiveName[] = ['map', 'terrain', 'contours', 'paths'];
 const VECTOR = { contentType: 'application/vnd.mapbox-vector-tile', contentEncoding: 'gzip' } as const;
+
+/** Each region holds only its own side of a border, so a route across it needs them all. */
+function mergeGraphTiles(tiles: readonly Uint8Array[]): Uint8Array {
+  return gzipSync(encodeGraphTile(mergeOverlaps(tiles.map((tile) => decodeGraphTile(gunzipSync(tile))))));
+}
 
 let world: ReturnType<typeof worldTileCutter> | undefined;
 
@@ -53,9 +59,13 @@ export class TileStore {
     const parts = await this.parts(set === 'relief' ? 'terrain' : set, address);
     if (parts.length === 0) return null;
     if (set === 'map') return { ...VECTOR, bytes: parts.length > 1 ? mergeVectorTiles(parts) : parts[0]! };
+    if (set === 'paths') {
+      const bytes = parts.length > 1 ? mergeGraphTiles(parts) : parts[0]!;
+      return { bytes, contentType: 'application/octet-stream', contentEncoding: 'gzip' };
+    }
     // Regions that share such a tile cut it from the same ground, and the largest knows the most of it.
     const bytes = parts.reduce((a, b) => (b.length > a.length ? b : a));
-    if (set === 'paths') return { bytes, contentType: 'application/octet-stream', contentEncoding: 'gzip' };
+
     return set === 'contours' ? { ...VECTOR, bytes } : { bytes, contentType: 'image/png' };
   }
 

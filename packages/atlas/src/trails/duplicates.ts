@@ -9,8 +9,10 @@ const SHARE_OF_LONGER = 0.6;
 export class Coverage {
   private readonly onEdge = new Map<number, { trail: number; lengthM: number }[]>();
   private readonly lengthsM: number[] = [];
+  private readonly names: string[] = [];
 
-  repeats(route: readonly Stretch[]): boolean {
+  /** Whether a route is the same outing as an accepted trail, or a mere part of one of its own name. */
+  repeats(route: readonly Stretch[], name: string): boolean {
     const sharedM = new Map<number, number>();
     for (const [edge, ownM] of coverageOf(route)) {
       for (const { trail, lengthM } of this.onEdge.get(edge) ?? []) {
@@ -21,11 +23,12 @@ export class Coverage {
     return [...sharedM].some(
       ([trail, lengthM]) =>
         lengthM >= SHARE_OF_SHORTER * Math.min(ownM, this.lengthsM[trail]!) &&
-        lengthM >= SHARE_OF_LONGER * Math.max(ownM, this.lengthsM[trail]!),
+        (this.names[trail] === name || lengthM >= SHARE_OF_LONGER * Math.max(ownM, this.lengthsM[trail]!)),
     );
   }
 
-  add(route: readonly Stretch[]): void {
+  add(route: readonly Stretch[], name: string): void {
+    this.names.push(name);
     const trail = this.lengthsM.push(coveredM(route)) - 1;
     for (const [edge, lengthM] of coverageOf(route)) {
       this.onEdge.set(edge, [...(this.onEdge.get(edge) ?? []), { trail, lengthM }]);

@@ -6,12 +6,12 @@ import {
   junctionsOf,
   lineFactsOf,
   PROFILES,
-  routeLengthM,
 } from '@switchback/core';
 import type { RegionTrail } from '../region/manifest';
 import type { Candidate, Land } from './candidate';
 import { appealOf, describe, type Story } from './describe';
 import { flagsOf } from './flags';
+import { forbiddenM } from './outing';
 import { interestsOf, poisAlong } from './pois';
 import { isStreet, lengthWhereM } from './routes';
 import { surfacesOf, type Survey } from './survey';
@@ -31,32 +31,38 @@ function mainActivityOf(
   if (travel === 'bike') return 'bike';
   if (forRunning) return 'run';
   const isPaved = shareOf((way) => way.surface === 'paved' || isStreet(way)) > WALK_SHARE;
-  const isRugged = ground.hikeGrade > 1 || (relief !== null && isMountainous(relief));
+  if (ground.hikeGrade > 1) return 'hike';
+  const isRugged = relief !== null && isMountainous(relief);
   return (isPaved && !isRugged) || shareOf(isStreet) > WALK_STREET_SHARE ? 'walk' : 'hike';
 }
 
 function otherActivitiesOf(
-  { paths }: Land,
-  { route, travel }: Candidate,
+  land: Land,
+  { route, travel, source }: Candidate,
   survey: Survey,
   isEasy: boolean,
 ): ActivityType[] {
-  if (travel === 'bike') return [];
+  if (travel === 'bike')
+    return source === 'namedPath' &&
+      forbiddenM(land, 'foot', route) === 0 &&
+      survey.shareOf(({ kind }) => kind === 'path') > 0.5
+      ? ['hike']
+      : [];
   const { lengthM, relief, ground } = survey;
   const isRunnable =
     ground.hikeGrade <= RUN.hikeGrade && !ground.viaFerrata && (relief?.steepestGrade ?? 0) <= RUN.grade;
   // A path that says nothing of bikes can be routed over, but is not recommended for them.
   const unfitM = lengthWhereM(
-    paths,
+    land.paths,
     route,
     (way, stretch) =>
       costFactor(PROFILES.mountainBike, way, arcOf(stretch) % 2 === 1) === Infinity ||
-      (way.kind === 'path' && !way.invitesBikes && !way.marked.bike),
+      (way.kind === 'path' && !way.invites.bike && !way.marked.bike),
   );
   return [
     ...(isEasy && lengthM <= LONGEST_WALK_M ? (['walk'] as const) : []),
     ...(isRunnable && lengthM >= RUN.leastM ? (['run'] as const) : []),
-    ...(unfitM === 0 && routeLengthM(route) >= LEAST_RIDE_M ? (['bike'] as const) : []),
+    ...(unfitM === 0 && lengthM >= LEAST_RIDE_M ? (['bike'] as const) : []),
   ];
 }
 
@@ -65,8 +71,13 @@ export function trailOf(land: Land, candidate: Candidate, survey: Survey): Regio
   const { id, name, source, route, travel } = candidate;
   const { line } = survey;
   const activity = mainActivityOf(candidate, survey);
-  const lineFacts = lineFactsOf(line, activity, survey.ground);
   const pois = poisAlong(gazetteer, line);
+  // With no heights, a summit is the only sign of a climb.
+  const climbsUnseen = survey.relief === null && pois.some(({ type }) => type === 'summit');
+  const lineFacts = lineFactsOf(line, activity, {
+    ...survey.ground,
+    ungradedMountainPath: survey.ground.ungradedMountainPath || climbsUnseen,
+  });
   const samples = Array.from(
     { length: PARK_SAMPLES },
     (_, i) => line[Math.floor(((i + 0.5) * line.length) / PARK_SAMPLES)]!,

@@ -15,6 +15,7 @@ import type { Candidate, Land, LeftOut } from './candidate';
 import { generatedName, nameKey } from './names';
 import { forbiddenM } from './outing';
 import { edgesOf, endOf, isStreet, lengthWhereM, positionOf, startOf } from './routes';
+import type { Approach } from './starts';
 
 /** How near a path must come to count as reaching each kind of goal. */
 const REACH_M: Partial<Record<PoiType, number>> = {
@@ -23,11 +24,13 @@ const REACH_M: Partial<Record<PoiType, number>> = {
   waterfall: 120,
   lake: 60,
   viewpoint: 50,
+  historic: 50,
 };
 /** A smaller water is a pond. */
-const LEAST_LAKE_M = 60;
+const LEAST_LAKE_M = 100;
+const LARGE_LAKE_M = 400;
 const SEARCH_RADIUS_M = 9000;
-const MAX_SEARCH_COST = 20_000;
+const MAX_SEARCH_COST = 24_000;
 const WAY_OUT_M = { least: 800, most: 12_000 };
 const MAX_STREET_SHARE = 0.3;
 /** A second hike to a goal may cost this much more than the first, and share this much of its way. */
@@ -40,9 +43,7 @@ const LOOP = { sharedShare: 0.5, lengthRatio: 1.7 };
 export function goalsOf(landmarks: readonly Landmark[]): Landmark[] {
   const order = Object.keys(REACH_M);
   return landmarks
-    .filter(
-      ({ type, isNamed, sizeM }) => isNamed && type in REACH_M && (type !== 'lake' || sizeM >= LEAST_LAKE_M),
-    )
+    .filter(({ type, isGoal, sizeM }) => isGoal && (type !== 'lake' || sizeM >= LEAST_LAKE_M))
     .sort(
       (a, b) =>
         order.indexOf(a.type) - order.indexOf(b.type) ||
@@ -104,14 +105,18 @@ export function generatedCandidates(land: Land, goal: Landmark): (Candidate | Le
     .filter(({ route }) => routeLengthM(route) <= WAY_OUT_M.most);
   if (approaches.length === 0) return ['noTrailhead'];
 
-  const fitting = approaches.filter(
-    ({ route }) =>
-      routeLengthM(route) >= WAY_OUT_M.least &&
-      streetShare(land, route) <= MAX_STREET_SHARE &&
-      forbiddenM(land, 'foot', route) + forbiddenM(land, 'foot', reverseRoute(route)) === 0,
-  );
-  const [first] = fitting;
-  if (!first || first.cost > 3 * approaches[0]!.cost + 2 * SECOND.slack) {
+  const fits = ({ route }: Approach): boolean =>
+    routeLengthM(route) >= WAY_OUT_M.least &&
+    streetShare(land, route) <= MAX_STREET_SHARE &&
+    forbiddenM(land, 'foot', route) + forbiddenM(land, 'foot', reverseRoute(route)) === 0;
+  const first = approaches.find(fits);
+  // A road to the top does not spoil a summit, but nobody walks far to a pond or a view beside a car park.
+  const isMajor =
+    goal.type === 'summit' || goal.type === 'hut' || goal.type === 'waterfall' || goal.sizeM >= LARGE_LAKE_M;
+  const worthCost = isMajor
+    ? Infinity
+    : 2 * SECOND.slack + (starts.isReachable(spot) ? 0 : 3 * approaches[0]!.cost);
+  if (!first || first.cost > worthCost) {
     return [routeLengthM(approaches[0]!.route) < WAY_OUT_M.least ? 'short' : 'streets'];
   }
   const fromOf = (route: Stretch[]): string | null =>
@@ -123,11 +128,15 @@ export function generatedCandidates(land: Land, goal: Landmark): (Candidate | Le
   };
 
   const best = hikeOn(first.route, `g${goal.id}`);
-  const second = fitting.find(
-    ({ route, cost }) =>
-      cost <= SECOND.costRatio * first.cost + SECOND.slack &&
-      sharedShare(route, best.route) <= SECOND.sharedShare &&
-      ![null, fromOf(first.route)].includes(fromOf(route)),
-  );
+  const second =
+    isMajor &&
+    approaches
+      .filter(({ cost }) => cost <= SECOND.costRatio * first.cost + SECOND.slack)
+      .find(
+        (other) =>
+          sharedShare(other.route, best.route) <= SECOND.sharedShare &&
+          fits(other) &&
+          ![null, fromOf(first.route)].includes(fromOf(other.route)),
+      );
   return second ? [best, hikeOn(second.route, `${best.id}-${nameKey(fromOf(second.route)!)}`)] : [best];
 }

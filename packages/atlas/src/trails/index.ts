@@ -7,7 +7,7 @@ import { Coverage } from './duplicates';
 import { trailOf } from './facts';
 import { generatedCandidates, goalsOf } from './generated';
 import { namedCandidates, namedPathsOf } from './named';
-import { partsOf } from './names';
+import { namesFrom, partsOf } from './names';
 import { isStreet } from './routes';
 import { signedCandidates } from './signed';
 import { Starts } from './starts';
@@ -26,15 +26,16 @@ export interface Catalog {
 }
 
 const LEAST_OUTING_M = 1000;
-const LONGEST_OUTING_M = { foot: 45_000, bike: 140_000 };
+/** Length plus ten times the climb. */
+const LONGEST_OUTING_M = { foot: 42_000, bike: 150_000 };
 const MAX_STREET_SHARE = 0.5;
 const MAX_BUSY_ROAD_SHARE = { foot: 0.2, bike: 0.4 };
 /** Trails of one name that start this near each other need telling apart. */
 const NAMESAKE_M = 15_000;
 
-function faultOf({ travel }: Candidate, { lengthM, shareOf }: Survey): LeftOut | null {
+function faultOf({ travel }: Candidate, { lengthM, relief, shareOf }: Survey): LeftOut | null {
   if (lengthM < LEAST_OUTING_M) return 'short';
-  if (lengthM > LONGEST_OUTING_M[travel]) return 'long';
+  if (lengthM + 10 * (relief?.gainM ?? 0) > LONGEST_OUTING_M[travel]) return 'long';
   const isBusy = shareOf(({ kind }) => kind === 'road' || kind === 'mainRoad') > MAX_BUSY_ROAD_SHARE[travel];
   return isBusy || (travel === 'foot' && shareOf(isStreet) > MAX_STREET_SHARE) ? 'streets' : null;
 }
@@ -79,17 +80,13 @@ export function buildTrails({ paths, gazetteer, onProgress }: TrailSources): Cat
     const survey = surveyOf(paths, route);
     const fault = faultOf(candidate, survey);
     if (fault) return fault;
-    if (trails.has(id) || coverage[travel].repeats(route)) return 'duplicate';
+    if (trails.has(id) || coverage[travel].repeats(route, candidate.name)) return 'duplicate';
     const start = survey.line[0]!;
     const from = candidate.goal ? null : gazetteer.nameAt(start);
-    const names = [
-      candidate.name,
-      ...(from && !candidate.name.includes(from) ? [`${candidate.name} from ${from}`] : []),
-    ];
-    const name = names.find((each) => !isTaken(each, start));
+    const name = namesFrom(candidate, from).find((each) => !isTaken(each, start));
     if (name === undefined) return 'duplicate';
     startsByName.set(foldText(name), [...(startsByName.get(foldText(name)) ?? []), start]);
-    coverage[travel].add(route);
+    coverage[travel].add(route, candidate.name);
     trails.set(id, trailOf(land, { ...candidate, name }, survey));
     return null;
   };

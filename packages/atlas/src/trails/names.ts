@@ -1,10 +1,16 @@
 import { createHash } from 'node:crypto';
-import { foldText, type Position, type RouteType } from '@switchback/core';
+import { distanceM, foldText, interpolate, type Position, type RouteType } from '@switchback/core';
 import type { Gazetteer, Landmark } from '../places';
+import type { Candidate } from './candidate';
 
 /** A short, stable stand-in for a name inside an id. */
 export function nameKey(name: string): string {
-  return createHash('sha256').update(foldText(name)).digest('hex').slice(0, 6);
+  return createHash('sha256').update(foldText(name)).digest('hex').slice(0, 12);
+}
+
+/** Whether a name is more than a mapper's note or the bare word for a path. */
+export function isRealName(name: string): boolean {
+  return !/fixme|\?|^(trail|path|track|weg|pfad|sentier|sentiero|sendero|mtb|unnamed|unknown)$/i.test(name);
 }
 
 const LEG_SEPARATOR = /\s+(?:[-–—]|<?[-=]+>|[→↔])\s+/;
@@ -22,20 +28,26 @@ export function orientName(gazetteer: Gazetteer, name: string, start: Position, 
   // A name with a title, such as "Stage 5: A - B", belongs to its direction.
   if (parts.length < 2 || /[:\d]/.test(name)) return name;
   const around = [start, far].map((end) => gazetteer.namesNear(end, END_RADIUS_M));
-  const distanceM = (part: string, end: 0 | 1): number => {
+  const offM = (part: string, end: 0 | 1): number => {
     const folded = ` ${foldText(part)} `;
     return around[end]!.find(({ item }) => folded.includes(` ${foldText(item)} `))?.distanceM ?? END_RADIUS_M;
   };
   const [first, last] = [parts[0]!, parts.at(-1)!];
-  if (distanceM(first, 1) + distanceM(last, 0) < distanceM(first, 0) + distanceM(last, 1)) parts.reverse();
+  if (offM(first, 1) + offM(last, 0) < offM(first, 0) + offM(last, 1)) parts.reverse();
 
   const spellings = new Map(
     gazetteer
-      .namesNear(start, 4 * END_RADIUS_M)
-      .concat(around[1]!)
+      .namesNear(interpolate(start, far, 0.5), distanceM(start, far) / 2 + END_RADIUS_M)
       .map(({ item }) => [foldText(item), item]),
   );
   return parts.map((part) => spellings.get(foldText(part)) ?? part).join(' – ');
+}
+
+/** What a trail that starts at `from` may be called, best first. The second tells it from a namesake. */
+export function namesFrom({ name, hasWalkIn }: Candidate, from: string | null): string[] {
+  if (from === null || foldText(name).includes(foldText(from))) return [name];
+  if (partsOf(name).length === 1) return [name, `${name} from ${from}`];
+  return hasWalkIn ? [`${from} – ${name}`] : [name, `${from} – ${name}`];
 }
 
 /** "Augstenberg Loop from Malbun". */

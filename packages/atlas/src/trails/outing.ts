@@ -9,12 +9,15 @@ export interface Outing {
 }
 
 const MAX_WALK_IN_M = 3000;
-/** A walk-in is never longer than this share of what it leads to. */
-const MAX_WALK_IN_SHARE = 1;
-const WALK_IN_COST = 3;
+/** A line this long is rather walked through than walked twice, where the way down from its end is short. */
+const LONG_LINE_M = 8000;
+const MAX_WALK_OUT_M = 6000;
 
-function walkInTo({ starts }: Land, spot: Spot, lengthM: number): Stretch[] | null {
-  const longestM = Math.min(MAX_WALK_IN_M, MAX_WALK_IN_SHARE * lengthM);
+/** How many times its length a walk-in, or a way back round a one-way trail, may cost. */
+const WALK_IN_COST = 3;
+const WAY_ROUND_COST = 6;
+
+function walkInTo({ starts }: Land, spot: Spot, longestM: number): Stretch[] | null {
   const approaches = starts.approachesTo(spot, longestM, WALK_IN_COST * longestM);
   return approaches.find(({ route }) => routeLengthM(route) <= longestM)?.route ?? null;
 }
@@ -42,7 +45,7 @@ function startLoop(land: Land, travel: Travel, loop: Stretch[]): Outing | null {
   const route = [...round.slice(index), ...round.slice(0, index)];
   if (isReachable) return { route, hasWalkIn: false };
 
-  const approach = walkInTo(land, spot, routeLengthM(route));
+  const approach = walkInTo(land, spot, Math.min(MAX_WALK_IN_M, routeLengthM(route)));
   if (!approach) return null;
   // The walk-in may meet the loop before the point that it was aimed at.
   const tailOf = (stretch: Stretch): number => paths.graph.arcTail[arcOf(stretch)]!;
@@ -64,23 +67,36 @@ function startLine(land: Land, travel: Travel, line: Stretch[]): Outing | null {
   );
   const reachable = directions.filter((route) => starts.isReachable(startOf(route)));
   if (reachable.length === 2) return { route: reachable[0]!, hasWalkIn: false };
-  const thereAndBack = (route: Stretch[]): Stretch[] => [...route, ...reverseRoute(route)];
+  const thereAndBack = (route: Stretch[]): Stretch[] => {
+    const back = reverseRoute(route);
+    if (forbiddenM(land, travel, back) === 0) return [...route, ...back];
+    // A one-way trail is left by another.
+    const around = land.routers[travel].route(endOf(route), startOf(route), {
+      maxCost: WAY_ROUND_COST * routeLengthM(route),
+    });
+    return [...route, ...(around?.stretches ?? back)];
+  };
   const lengthM = routeLengthM(line);
 
   const [route] = reachable;
   if (route) {
     // A line that stops just short of another trailhead is a through walk, not one to turn round on.
-    const walkOut = walkInTo(land, endOf(route), lengthM / 8);
-    return walkOut
-      ? { route: joinRoutes(route, reverseRoute(walkOut)), hasWalkIn: true }
+    const walkOut = walkInTo(
+      land,
+      endOf(route),
+      lengthM > LONG_LINE_M ? Math.min(MAX_WALK_OUT_M, lengthM / 2) : lengthM / 8,
+    );
+    const through = walkOut ? joinRoutes(route, reverseRoute(walkOut)) : [];
+    return routeLengthM(through) > lengthM
+      ? { route: through, hasWalkIn: true }
       : { route: thereAndBack(route), hasWalkIn: false };
   }
   const [shortest] = directions
     .flatMap((direction) => {
-      const walkIn = walkInTo(land, startOf(direction), lengthM);
+      const walkIn = walkInTo(land, startOf(direction), Math.min(MAX_WALK_IN_M, lengthM));
       const joined = walkIn ? joinRoutes(walkIn, direction) : [];
       // A walk-in that comes along the line itself would cut most of it away.
-      return routeLengthM(joined) > 0.8 * lengthM ? [joined] : [];
+      return routeLengthM(joined) > 0.6 * lengthM ? [joined] : [];
     })
     .sort((a, b) => routeLengthM(a) - routeLengthM(b));
   return shortest ? { route: thereAndBack(shortest), hasWalkIn: true } : null;

@@ -64,6 +64,7 @@ export function joinRoutes(first: readonly Stretch[], second: readonly Stretch[]
 }
 
 /** Shared with cars, or right beside them. */
-export function isStreet({ kind, drivable }: MappedWay): boolean {
-  return drivable || kind === 'street' || kind === 'sidewalk' || kind === 'driveway';
+export function isStreet({ kind, drivable, marked }: MappedWay): boolean {
+  const isAccessRoad = kind === 'driveway' || (kind === 'service' && !marked.foot);
+  return drivable || isAccessRoad || kind === 'street' || kind === 'sidewalk';
 }

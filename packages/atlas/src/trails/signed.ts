@@ -2,7 +2,7 @@ import { routeLengthM, sliceRoute, type Stretch } from '@switchback/core';
 import { mappedWayAt, type SignedRoute } from '../paths';
 import { bridgeGaps, mainLineOf } from './assemble';
 import type { Candidate, Land, LeftOut } from './candidate';
-import { nameKey, orientName, partsOf } from './names';
+import { isRealName, nameKey, orientName, partsOf } from './names';
 import { forbiddenM, outingOn } from './outing';
 import { coveredM, endOf, positionOf, startOf } from './routes';
 import { stagesOf } from './stages';
@@ -21,7 +21,7 @@ const LEAST_M = {
 
 function nameOf({ tags }: SignedRoute): string | null {
   const name = tags.name?.trim();
-  if (name && name !== tags.ref) return name;
+  if (name && name !== tags.ref && isRealName(name)) return name;
   if (tags.from && tags.to) return tags.from === tags.to ? `${tags.from} Loop` : `${tags.from} - ${tags.to}`;
   return null;
 }
@@ -49,11 +49,21 @@ function candidateOn(
   const title = given ?? (tags.ref && (/^\d+$/.test(tags.ref) ? `Route ${tags.ref}` : tags.ref));
   const common = { ...outing, source: 'relation', travel, forRunning: tags.route === 'running' } as const;
   if (given && !isSection) {
-    return { ...common, id: signed.id, name: isLoop ? given : orientName(gazetteer, given, start, far) };
+    const loopName = given === from ? `${given} Loop` : given;
+    return { ...common, id: signed.id, name: isLoop ? loopName : orientName(gazetteer, given, start, far) };
   }
   if (!title || !course) return 'unnamed';
   const id = isSection ? `${signed.id}-${nameKey([from, to].sort().join(' '))}` : signed.id;
   return { ...common, id, name: partsOf(title).length > 1 ? course : `${title}: ${course}` };
+}
+
+/** A part of a longer route has no goal of its own to turn round at, so it runs between two trailheads. */
+function sectionOn(land: Land, signed: SignedRoute, stage: Stretch[]): Candidate | LeftOut {
+  const first = stage.findIndex((stretch) => land.starts.isReachable(startOf([stretch])));
+  const last = stage.findLastIndex((stretch) => land.starts.isReachable(endOf([stretch])));
+  const section = first < 0 ? [] : stage.slice(first, last + 1);
+  if (routeLengthM(section) < LEAST_M[signed.travel].section) return 'noTrailhead';
+  return candidateOn(land, signed, section, false, true);
 }
 
 /** The trails that a route relation gives: itself, its day stages, or the sections of it that the extract holds. */
@@ -87,7 +97,8 @@ export function signedCandidates(land: Land, signed: SignedRoute): (Candidate | 
     if (lengthM < (isLoop ? least.loop : isBetween ? least.between : least.named))
       return [isBetween ? 'link' : 'short'];
     const stages = stagesOf(land, travel, route);
-    if (stages.length === 1) return [candidateOn(land, signed, route, isLoop, isPartial)];
-    return stages.map((stage) => candidateOn(land, signed, stage, false, true));
+    if (stages.length === 1 && (isLoop || !isPartial))
+      return [candidateOn(land, signed, route, isLoop, isPartial)];
+    return stages.map((stage) => sectionOn(land, signed, stage));
   });
 }

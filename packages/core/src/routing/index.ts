@@ -2,6 +2,7 @@ export * from './builder';
 export * from './edge-index';
 export * from './graph';
 export * from './junctions';
+export * from './overlap';
 export * from './planner';
 export * from './profiles';
 export * from './router';

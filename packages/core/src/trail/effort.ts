@@ -54,8 +54,9 @@ const STEEP_GRADE = 0.3;
 const VERY_STEEP_GRADE = 0.45;
 
 /** The harder of what the effort and what the worst stretch call for. */
-export function difficultyOf({ activity, lengthM, gainM }: Outing, ground: Ground): Difficulty {
-  const climbM = gainM ?? 0;
+export function difficultyOf({ activity, lengthM, gainM, lossM }: Outing, ground: Ground): Difficulty {
+  // A long descent tires the legs too.
+  const climbM = Math.max(gainM ?? 0, activity === 'bike' ? 0 : (lossM ?? 0) / 2);
   const effortM = lengthM + CLIMB_WORTH[activity] * climbM;
   const limits = EFFORT_LIMITS_M[activity];
   const bikeGrade = activity === 'bike' ? ground.bikeGrade : 0;

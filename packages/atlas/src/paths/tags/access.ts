@@ -33,10 +33,12 @@ export function admitsWalkers(tags: Tags): boolean {
   return !CLOSED.has(tags.foot ?? tags.access);
 }
 
-export const invitesBikes = (tags: Tags): boolean => OPEN.has(tags.bicycle);
+export function invitesOf({ foot, bicycle }: Tags): Record<Travel, boolean> {
+  return { foot: OPEN.has(foot), bike: OPEN.has(bicycle) };
+}
 
 function admitsBikes(tags: Tags, kind: WayKind): boolean {
-  if (tags.bicycle !== undefined) return invitesBikes(tags);
+  if (tags.bicycle !== undefined) return invitesOf(tags).bike;
   const rule = tags.vehicle ?? tags.access;
   const byDefault = !NO_BIKES_BY_DEFAULT.has(kind) || (tags.highway === 'cycleway' && kind === 'sidewalk');
   return byDefault && tags.highway !== 'bridleway' && !CLOSED.has(rule);

@@ -1,6 +1,5 @@
+import { METRES_PER_FOOT } from '@switchback/core';
 import type { Tags } from '../../extract';
-
-const METRES_PER_FOOT = 0.3048;
 
 /** The surveyed height in `ele`, which is in metres unless it says feet. */
 export function taggedHeightM({ ele }: Tags): number | null {

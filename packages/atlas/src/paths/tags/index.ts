@@ -1,6 +1,6 @@
 import type { Travel, Way } from '@switchback/core';
 import type { Tags } from '../../extract';
-import { accessOf, invitesBikes, isDrivable } from './access';
+import { accessOf, invitesOf, isDrivable } from './access';
 import { type DogRule, dogRuleOf } from './dogs';
 import { bikeGradeOf, hikeGradeOf } from './grades';
 import { kindOf } from './kind';
@@ -14,8 +14,8 @@ export { taggedHeightM } from './height';
 /** A way with what the catalog needs to know of it beyond what the router does. */
 export interface MappedWay extends Way {
   drivable: boolean;
-  /** Bikes are named as allowed, not just left unmentioned. */
-  invitesBikes: boolean;
+  /** Named as allowed, not just left unmentioned. */
+  invites: Record<Travel, boolean>;
   wheels: Wheels;
   dogs: DogRule;
   /** Rungs or a ladder. */
@@ -34,7 +34,7 @@ export function mappedWayOf(tags: Tags, marked: Record<Travel, boolean>): Mapped
       access: accessOf(tags, kind),
       marked,
       drivable: isDrivable(tags, kind),
-      invitesBikes: invitesBikes(tags),
+      invites: invitesOf(tags),
       wheels: wheelsOf(tags, kind),
       dogs: dogRuleOf(tags),
       climbing: tags.highway === 'ladder' || tags.ladder === 'yes' || tags.rungs === 'yes',
