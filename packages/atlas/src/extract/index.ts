@@ -1,3 +1,3 @@
-export { areasOf, joinEndToEnd, type OsmArea, type Polygon, ringContains } from './areas';
+export { areasOf, joinEndToEnd, type Polygon, ringContains } from './areas';
 export type { OsmNode, OsmRelation, OsmWay, Tags } from './entities';
 export { type Extract, readExtract, type Run, runsOf } from './extract';

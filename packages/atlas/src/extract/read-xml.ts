@@ -1,9 +1,13 @@
 import { createReadStream } from 'node:fs';
 import { PassThrough } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import { SaxesParser } from 'saxes';
 import type { OsmMember, OsmSink } from './entities';
+
+const GZIP_FAULTS = new Map<string | undefined, string>([
+  ['Z_BUF_ERROR', 'it is cut short. Download it again'],
+  ['Z_DATA_ERROR', 'it is damaged, or not gzipped'],
+]);
 
 function createParser(sink: OsmSink): SaxesParser {
   const parser = new SaxesParser();
@@ -53,8 +57,14 @@ export async function readXml(path: string, sink: OsmSink, onBytes: (count: numb
   const parser = createParser(sink);
   const file = createReadStream(path).on('data', (chunk) => onBytes(chunk.length));
   const text = (/\.gz$/i.test(path) ? createGunzip() : new PassThrough()).setEncoding('utf8');
-  await pipeline(file, text, async (chunks: AsyncIterable<string>) => {
-    for await (const chunk of chunks) parser.write(chunk);
-  });
+  file.on('error', (cause) => text.destroy(cause)).pipe(text);
+  try {
+    for await (const chunk of text as AsyncIterable<string>) parser.write(chunk);
+  } catch (cause) {
+    const fault = GZIP_FAULTS.get((cause as NodeJS.ErrnoException).code);
+    throw fault ? new Error(fault, { cause }) : cause;
+  } finally {
+    file.destroy();
+  }
   parser.close();
 }

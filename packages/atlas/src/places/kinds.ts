@@ -13,9 +13,7 @@ const HISTORIC_NAMES = new Map<string | undefined, string>([
   ['monument', 'Monument'],
   ['mine', 'Old mine'],
 ]);
-const HISTORIC_IF_NAMED = oneOf(
-  'memorial church chapel monastery tower manor battlefield building city_gate tomb yes',
-);
+const HISTORIC_IF_NAMED = oneOf('church chapel monastery tower manor battlefield building city_gate yes');
 const SIGHTS = oneOf('arch cave_entrance rock stone gorge beach hot_spring geyser');
 
 export interface LandmarkKind {

@@ -19,6 +19,7 @@ const TRACK = {
 const LANE = { gradient: 0.07, tags: { highway: 'unclassified', surface: 'asphalt' } };
 /** The lakes that can be driven to, so that not every walk starts at sea level. */
 const LAKES_WITH_ROADS = 3;
+const SHORE_PATH = { gradient: 0.16, tags: { highway: 'footway', surface: 'fine_gravel' } };
 const PATH = { gradient: 0.16, tags: { highway: 'path', surface: 'ground' } };
 
 interface SignedRoute {
@@ -71,7 +72,7 @@ function layOut(
         : -Infinity,
     );
     for (const [i, cell] of bank.entries())
-      join(cell, bank[(i + 1) % bank.length]!, PATH, `${name} Shore Path`);
+      join(cell, bank[(i + 1) % bank.length]!, SHORE_PATH, `${name} Shore Path`);
     return { cell: bank[0]!, name };
   });
   for (const lake of shores.slice(0, LAKES_WITH_ROADS)) {

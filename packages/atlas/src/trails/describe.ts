@@ -13,6 +13,7 @@ const WORTH: Partial<Record<PoiType, number>> = {
   photo: 0.05,
 };
 const MENTIONS = 3;
+const AT_TURN_M = 150;
 const SURFACE_WORDS: Record<Exclude<Surface, 'unknown'>, string> = {
   paved: 'paved ways',
   gravel: 'gravel',
@@ -37,9 +38,12 @@ function courseSentence({ candidate: { goal, forRunning, travel }, facts, from, 
   const shape = { loop: 'A circular', outAndBack: 'An out-and-back', pointToPoint: 'A one-way' }[
     facts.routeType
   ];
-  const end = goal ? `${goal.type === 'summit' ? 'the summit of ' : ''}${goal.name}` : to !== from && to;
+  const isAtTurn = ({ type, atM }: Poi): boolean =>
+    facts.routeType === 'outAndBack' && type in WORTH && Math.abs(atM - facts.lengthM / 2) < AT_TURN_M;
+  const aim = goal ?? sights.findLast(isAtTurn);
+  const end = aim ? `${aim.type === 'summit' ? 'the summit of ' : ''}${aim.name}` : to !== from && to;
   const chosen = sights
-    .filter(({ type, name }) => type in WORTH && ![goal?.name, from, to].includes(name))
+    .filter(({ type, name }) => type in WORTH && ![aim?.name, from, to].includes(name))
     .sort((a, b) => +b.isNotable - +a.isNotable || WORTH[b.type]! - WORTH[a.type]!)
     .slice(0, MENTIONS)
     .sort((a, b) => a.atM - b.atM);

@@ -8,13 +8,14 @@ import {
   routeTypeOf,
   type Snap,
   type Stretch,
+  stretchLengthM,
 } from '@switchback/core';
 import { mappedWayAt } from '../paths';
 import type { Landmark } from '../places';
 import type { Candidate, Land, LeftOut } from './candidate';
 import { generatedName, nameKey } from './names';
 import { forbiddenM } from './outing';
-import { edgesOf, endOf, isStreet, lengthWhereM, positionOf, startOf } from './routes';
+import { coverageOf, endOf, isStreet, lengthWhereM, positionOf, startOf } from './routes';
 import type { Approach } from './starts';
 
 /** How near a path must come to count as reaching each kind of goal. */
@@ -71,17 +72,25 @@ const streetShare = ({ paths }: Land, route: Stretch[]): number =>
   lengthWhereM(paths, route, isStreet) / routeLengthM(route);
 
 function sharedShare(route: Stretch[], other: Stretch[]): number {
-  const edges = edgesOf(other);
-  return routeLengthM(route.filter(({ edge }) => edges.has(edge))) / routeLengthM(route);
+  const otherM = coverageOf(other);
+  const sharedM = [...coverageOf(route)].reduce(
+    (sumM, [edge, ownM]) => sumM + Math.min(ownM, otherM.get(edge) ?? 0),
+    0,
+  );
+  return sharedM / routeLengthM(route);
 }
 
 /** Another way back where there is a good one: not much longer, no more exposed and no more on streets. */
 function wayBack(land: Land, out: Stretch[]): Stretch[] {
   const hardest = (route: Stretch[]): number =>
     route.reduce((grade, { edge }) => Math.max(grade, mappedWayAt(land.paths, edge).hikeGrade), 2);
+  // The way out may begin with a few steps on the very path that leads back.
+  const edges = out
+    .filter((stretch) => 2 * stretchLengthM(stretch) > land.paths.graph.edgeLengthM[stretch.edge]!)
+    .map(({ edge }) => edge);
   for (const factor of LOOP_FACTORS) {
     const back = land.routers.foot.route(endOf(out), startOf(out), {
-      avoid: { edges: edgesOf(out), factor },
+      avoid: { edges, factor },
     })?.stretches;
     const isGood =
       back &&

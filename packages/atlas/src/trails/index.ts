@@ -82,8 +82,10 @@ export function buildTrails({ paths, gazetteer, onProgress }: TrailSources): Cat
     if (fault) return fault;
     if (trails.has(id) || coverage[travel].repeats(route, candidate.name)) return 'duplicate';
     const start = survey.line[0]!;
-    const from = candidate.goal ? null : gazetteer.nameAt(start);
-    const name = namesFrom(candidate, from).find((each) => !isTaken(each, start));
+    const names = candidate.goal
+      ? [candidate.name]
+      : namesFrom(candidate, gazetteer.nameAt(start), gazetteer.nameAt(survey.line.at(-1)!));
+    const name = names.find((each) => !isTaken(each, start));
     if (name === undefined) return 'duplicate';
     startsByName.set(foldText(name), [...(startsByName.get(foldText(name)) ?? []), start]);
     coverage[travel].add(route, candidate.name);

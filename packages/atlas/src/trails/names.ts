@@ -43,11 +43,13 @@ export function orientName(gazetteer: Gazetteer, name: string, start: Position, 
   return parts.map((part) => spellings.get(foldText(part)) ?? part).join(' – ');
 }
 
-/** What a trail that starts at `from` may be called, best first. The second tells it from a namesake. */
-export function namesFrom({ name, hasWalkIn }: Candidate, from: string | null): string[] {
-  if (from === null || foldText(name).includes(foldText(from))) return [name];
-  if (partsOf(name).length === 1) return [name, `${name} from ${from}`];
-  return hasWalkIn ? [`${from} – ${name}`] : [name, `${from} – ${name}`];
+/** What a trail between these places may be called, best first. The second tells it from a namesake. */
+export function namesFrom({ name, hasWalkIn }: Candidate, from: string | null, to: string | null): string[] {
+  const unsaid = (place: string | null): string[] =>
+    place === null || foldText(name).includes(foldText(place)) ? [] : [place];
+  if (partsOf(name).length === 1) return [name, ...unsaid(from).map((place) => `${name} from ${place}`)];
+  const inFull = [...unsaid(from), name, ...(to === from ? [] : unsaid(to))].join(' – ');
+  return hasWalkIn ? [inFull] : [name, inFull];
 }
 
 /** "Augstenberg Loop from Malbun". */

@@ -1,7 +1,7 @@
 import { arcOf, reverseRoute, routeLengthM, type Spot, type Stretch, type Travel } from '@switchback/core';
 import type { MainLine } from './assemble';
 import type { Land } from './candidate';
-import { directionOfArc, endOf, joinRoutes, lengthWhereM, positionOf, startOf } from './routes';
+import { coveredM, directionOfArc, endOf, joinRoutes, lengthWhereM, positionOf, startOf } from './routes';
 
 export interface Outing {
   route: Stretch[];
@@ -25,6 +25,14 @@ function walkInTo({ starts }: Land, spot: Spot, longestM: number): Stretch[] | n
 /** The metres of a route that its traveller may not take in that direction. */
 export function forbiddenM({ paths }: Land, travel: Travel, route: readonly Stretch[]): number {
   return lengthWhereM(paths, route, (way, stretch) => !(way.access[travel] & directionOfArc(arcOf(stretch))));
+}
+
+/** A leg as it is, or another way between its ends where it would run against a one-way trail. */
+function openWayFor(land: Land, travel: Travel, leg: Stretch[]): Stretch[] {
+  const againstM = forbiddenM(land, travel, leg) - forbiddenM(land, travel, reverseRoute(leg));
+  if (againstM <= 0) return leg;
+  const maxCost = WAY_ROUND_COST * routeLengthM(leg);
+  return land.routers[travel].route(startOf(leg), endOf(leg), { maxCost })?.stretches ?? leg;
 }
 
 function startLoop(land: Land, travel: Travel, loop: Stretch[]): Outing | null {
@@ -67,15 +75,8 @@ function startLine(land: Land, travel: Travel, line: Stretch[]): Outing | null {
   );
   const reachable = directions.filter((route) => starts.isReachable(startOf(route)));
   if (reachable.length === 2) return { route: reachable[0]!, hasWalkIn: false };
-  const thereAndBack = (route: Stretch[]): Stretch[] => {
-    const back = reverseRoute(route);
-    if (forbiddenM(land, travel, back) === 0) return [...route, ...back];
-    // A one-way trail is left by another.
-    const around = land.routers[travel].route(endOf(route), startOf(route), {
-      maxCost: WAY_ROUND_COST * routeLengthM(route),
-    });
-    return [...route, ...(around?.stretches ?? back)];
-  };
+  const thereAndBack = (route: Stretch[]): Stretch[] =>
+    [route, reverseRoute(route)].flatMap((leg) => openWayFor(land, travel, leg));
   const lengthM = routeLengthM(line);
 
   const [route] = reachable;
@@ -86,8 +87,8 @@ function startLine(land: Land, travel: Travel, line: Stretch[]): Outing | null {
       endOf(route),
       lengthM > LONG_LINE_M ? Math.min(MAX_WALK_OUT_M, lengthM / 2) : lengthM / 8,
     );
-    const through = walkOut ? joinRoutes(route, reverseRoute(walkOut)) : [];
-    return routeLengthM(through) > lengthM
+    const through = [...route, ...reverseRoute(walkOut ?? [])];
+    return coveredM(through) > lengthM + routeLengthM(walkOut ?? []) / 2 + 1
       ? { route: through, hasWalkIn: true }
       : { route: thereAndBack(route), hasWalkIn: false };
   }

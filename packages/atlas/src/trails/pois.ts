@@ -27,7 +27,7 @@ const BESIDE_M: Record<PoiType, number> = {
 const LOOK_EVERY_M = 200;
 const LOOK_RADIUS_M = LOOK_EVERY_M / 2 + Math.max(...Object.values(BESIDE_M));
 /** Things of one kind and name this close along the way are listed once. */
-const REPEAT_M = 600;
+const REPEAT_M = 1000;
 /** A later pass has to be this much nearer than the first to be taken instead. */
 const NEARER_M = 15;
 

@@ -38,6 +38,8 @@ function candidateOn(
   const outing = outingOn(land, travel, { route: line, isLoop });
   if (!outing) return 'noTrailhead';
   const { route } = outing;
+  // A line that stops at the extract's edge would turn round in the middle of nowhere.
+  if (signed.presentShare < 1 && !isLoop && coveredM(route) < 0.75 * routeLengthM(route)) return 'cut';
   if (forbiddenM(land, travel, route) > (travel === 'bike' ? PUSHING_SHARE * routeLengthM(route) : 0))
     return 'closed';
 

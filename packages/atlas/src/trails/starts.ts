@@ -1,4 +1,6 @@
 import {
+  arcsLeaving,
+  stretchOfArc,
   type Position,
   reverseRoute,
   routeLengthM,
@@ -9,10 +11,12 @@ import {
 } from '@switchback/core';
 import { mappedWayAt, type Paths } from '../paths';
 import { Nearby, type Trailhead, type TrailheadKind } from '../places';
-import { positionOf } from './routes';
+import { positionOf, startOf } from './routes';
 
-export interface Start {
-  trailhead: Trailhead;
+type StartKind = TrailheadKind | 'roadEnd';
+
+interface Start {
+  kind: StartKind;
   spot: Spot;
 }
 
@@ -28,13 +32,28 @@ const SNAP_M = 120;
 const AT_TRAILHEAD_M = 150;
 const AT_ROAD_M = 30;
 /** The metres of further walking that it is worth to start somewhere better. */
-const KIND_COST: Record<TrailheadKind, number> = {
+const KIND_COST: Record<StartKind, number> = {
   trailhead: 0,
   parking: 300,
   stop: 450,
   roadside: 800,
   village: 1500,
+  roadEnd: 2000,
 };
+
+/** With no trailhead mapped this near, a path is started where it leaves the road. */
+const UNSERVED_M = 1500;
+
+function* pathEndsAtRoads(paths: Paths, router: Router): Generator<Spot> {
+  const { graph } = paths;
+  for (let arc = 0; arc < graph.arcTail.length; arc++) {
+    const { kind } = mappedWayAt(paths, arc >> 1);
+    if ((kind !== 'path' && kind !== 'track') || !router.canUse(arc >> 1)) continue;
+    if (arcsLeaving(graph, graph.arcTail[arc]!).some((other) => mappedWayAt(paths, other >> 1).drivable)) {
+      yield startOf([stretchOfArc(graph, arc)]);
+    }
+  }
+}
 
 /** The places where an outing can begin, each tied to the path graph. */
 export class Starts {
@@ -47,16 +66,21 @@ export class Starts {
   ) {
     const starts = trailheads.flatMap((trailhead) => {
       const spot = router.snap(trailhead.position, SNAP_M);
-      return spot ? [{ trailhead, spot }] : [];
+      return spot ? [{ kind: trailhead.kind, spot }] : [];
     });
-    this.nearby = new Nearby(starts, ({ spot }) => [positionOf(paths.graph, spot)]);
+    const indexOf = (items: Start[]) => new Nearby(items, ({ spot }) => [positionOf(paths.graph, spot)]);
+    const mapped = indexOf(starts);
+    const roadEnds = [...pathEndsAtRoads(paths, router)].filter(
+      (spot) => mapped.within(positionOf(paths.graph, spot), UNSERVED_M).length === 0,
+    );
+    this.nearby = indexOf([...starts, ...roadEnds.map((spot): Start => ({ kind: 'roadEnd', spot }))]);
   }
 
   /** Lower is better: the distance to a trailhead and what its kind costs. Infinity with none in reach. */
   remoteness(position: Position, radiusM: number): number {
     const costs = this.nearby
       .within(position, radiusM)
-      .map(({ item, distanceM }) => 3 * distanceM + KIND_COST[item.trailhead.kind]);
+      .map(({ item, distanceM }) => 3 * distanceM + KIND_COST[item.kind]);
     return Math.min(...costs);
   }
 
@@ -88,7 +112,7 @@ export class Starts {
         const route = routes[i];
         if (!route || routeLengthM(route.stretches) === 0) return [];
         const riseM = (position[2] ?? NaN) - (positionOf(graph, start.spot)[2] ?? NaN) || 0;
-        const cost = route.cost + climbCost * riseM + KIND_COST[start.trailhead.kind];
+        const cost = route.cost + climbCost * riseM + KIND_COST[start.kind];
         return [{ start, route: reverseRoute(route.stretches), cost }];
       })
       .sort((a, b) => a.cost - b.cost);

@@ -40,7 +40,7 @@ const hike: Profile = {
     mainRoad: 4,
   },
   surfaces: { paved: 1.1 },
-  hikeGrades: [1, 1, 1, 1.3],
+  hikeGrades: [1, 1, 1, 1.8],
   unmarked: 1.35,
   climb: 4,
 };
@@ -93,7 +93,7 @@ export const PROFILES = {
   },
 } as const satisfies Record<string, Profile>;
 
-const ALPINE_FACTOR = 1.6;
+const ALPINE_FACTOR = 1.8;
 const HIKE_GRADE_COUNT = 7;
 
 /** The same profile for someone who asks for alpine ground: every grade, and on foot via ferratas too. */

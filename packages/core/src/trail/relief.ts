@@ -2,9 +2,9 @@ import { distancesAlongM, type Position } from '../geo';
 
 const STEP_M = 20;
 /** Heights are averaged over this many steps either way: about one cell of a terrain model. */
-const SMOOTHING_STEPS = 3;
+const SMOOTHING_STEPS = 4;
 /** A dip or bump smaller than this is taken for noise, such as a path that wavers across a steep slope. */
-const DEAD_BAND_M = 8;
+const DEAD_BAND_M = 10;
 /** A grade is measured over 200 m, since a terrain model says nothing true about less. */
 const GRADE_STEPS = 10;
 /** With heights for less of a line than this, its climb is unknown. */
@@ -67,8 +67,8 @@ function turningPoints(heightsM: number[]): number[] {
 }
 
 /**
- * The climb of a planned line, without the noise of the terrain model that its heights came from. Smoothing
- * only decides which ups and downs are real; each then counts in full, so summits are not shaved.
+ * The climb of a planned line, without the noise of the terrain model that its heights came from. Its
+ * highest point counts in full, since smoothing would shave the summit.
  */
 export function reliefOf(line: readonly Position[]): Relief | null {
   const samples = sampleHeights(line);
@@ -76,7 +76,9 @@ export function reliefOf(line: readonly Position[]): Relief | null {
   const { heightsM, stepM } = samples;
   const smoothM = smooth(heightsM);
 
-  const turnsM = turningPoints(smoothM).map((step) => heightsM[step]!);
+  const turns = turningPoints(smoothM);
+  const top = turns.reduce((a, b) => (smoothM[b]! > smoothM[a]! ? b : a));
+  const turnsM = turns.map((step) => (step === top ? heightsM : smoothM)[step]!);
   const gainM = turnsM.reduce(
     (sumM, heightM, i) => sumM + Math.max(0, heightM - (turnsM[i - 1] ?? heightM)),
     0,

@@ -49,6 +49,16 @@ function directionsOf(oneway: string | undefined): number {
   return oneway === '-1' ? Direction.backward : Direction.both;
 }
 
+/** Riders come fast down a one-way bike trail, so walkers are kept off unless the map lets them on. */
+function isDownhillRun(tags: Tags, kind: WayKind): boolean {
+  if ((kind !== 'path' && kind !== 'cycleway') || tags.foot !== undefined || tags.sac_scale !== undefined)
+    return false;
+  const isBuiltForBikes =
+    (tags['mtb:scale:imba'] ?? tags['mtb:scale']) !== undefined || tags.bicycle === 'designated';
+  const isOneWay = directionsOf(tags['oneway:bicycle'] ?? tags.oneway) !== Direction.both;
+  return tags['mtb:type'] === 'downhill' || (isBuiltForBikes && isOneWay);
+}
+
 export function accessOf(tags: Tags, kind: WayKind): Record<Travel, number> {
   // A trodden line that nobody keeps up, or one that cannot be seen on the ground, is never suggested.
   const unfit = tags.informal === 'yes' || NO_TRACE.has(tags.trail_visibility) || tags.golf !== undefined;
@@ -57,9 +67,10 @@ export function accessOf(tags: Tags, kind: WayKind): Record<Travel, number> {
   const contraflow = tags.cycleway?.startsWith('opposite') ? 'no' : undefined;
   const oneway = tags.oneway ?? (tags.junction === 'roundabout' ? 'yes' : undefined);
   return {
-    foot: admitsWalkers(tags)
-      ? directionsOf(tags['oneway:foot'] ?? (kind === 'viaFerrata' ? oneway : undefined))
-      : Direction.none,
+    foot:
+      admitsWalkers(tags) && !isDownhillRun(tags, kind)
+        ? directionsOf(tags['oneway:foot'] ?? (kind === 'viaFerrata' ? oneway : undefined))
+        : Direction.none,
     bike: admitsBikes(tags, kind)
       ? directionsOf(tags['oneway:bicycle'] ?? contraflow ?? oneway)
       : Direction.none,

@@ -1,0 +1,57 @@
+import { describe, expect, it } from 'vitest';
+import { at, Sketch, square, terrain } from '../testing/sketch';
+import { buildGazetteer } from '.';
+
+function country(): Sketch {
+  const sketch = new Sketch().village('Malbun', [0, 0]);
+  sketch.way(
+    { boundary: 'administrative', admin_level: '2', name: 'Liechtenstein' },
+    ...square([-9000, -9000], 30_000),
+  );
+  sketch.way(
+    { boundary: 'administrative', admin_level: '8', name: 'Triesenberg' },
+    ...square([-3000, -3000], 6000),
+  );
+  return sketch;
+}
+
+describe('the gazetteer', () => {
+  it('lists a place once, with the districts that tell it from its namesakes', () => {
+    const sketch = country();
+    sketch.node([2000, 0], { tourism: 'alpine_hut', name: 'Pfälzerhütte', ele: '2108' });
+    sketch.way({ tourism: 'alpine_hut', name: 'Pfälzerhütte' }, ...square([2010, 0], 20));
+    const { places, title } = buildGazetteer(sketch, terrain());
+    expect(title).toBe('Triesenberg');
+    expect(places).toMatchObject([
+      { name: 'Malbun', kind: 'village', areaName: 'Triesenberg, Liechtenstein', eleM: null },
+      { name: 'Pfälzerhütte', kind: 'hut', eleM: 2108 },
+    ]);
+  });
+
+  it('calls a start by its village, else by its car park, else by nothing', () => {
+    const sketch = country();
+    sketch.node([8000, 0], { amenity: 'parking', name: 'Lincoln Woods Trailhead Parking' });
+    sketch.node([15_000, 0], { amenity: 'parking', name: 'P3' });
+    const { nameAt } = buildGazetteer(sketch, terrain());
+    expect([0, 8000, 15_000].map((x) => nameAt(at([x, 0])))).toEqual(['Malbun', 'Lincoln Woods', null]);
+  });
+
+  it('names the area of a trail after a large park, and with no districts after a summit', () => {
+    const sketch = new Sketch();
+    sketch.way({ boundary: 'national_park', name: 'High Park' }, ...square([0, 0], 9000));
+    sketch.node([-9000, 0], { natural: 'peak', name: 'Burke Mountain' });
+    const { areaNameOf, dogRuleAt } = buildGazetteer(sketch, terrain());
+    expect([areaNameOf([at([500, 500])]), areaNameOf([at([-8000, 0])])]).toEqual([
+      'High Park',
+      'Burke Mountain',
+    ]);
+    expect(dogRuleAt(at([500, 500]))).toBe('banned');
+  });
+
+  it('takes no private car park for a trailhead, and no plaque for a sight', () => {
+    const sketch = new Sketch();
+    sketch.node([0, 0], { amenity: 'parking', access: 'private' });
+    sketch.node([9, 0], { historic: 'memorial', name: 'A. N. Other' });
+    expect(buildGazetteer(sketch, terrain())).toMatchObject({ trailheads: [], landmarks: new Map() });
+  });
+});

@@ -1,0 +1,256 @@
+import { distanceM, toPosition } from '@switchback/core';
+import { describe, expect, it } from 'vitest';
+import type { Tags } from '../extract';
+import { at, type Point, Sketch, square } from '../testing/sketch';
+import { LEFT_OUT } from './candidate';
+
+const level = () => 500;
+const hiking = (tags: Tags): Tags => ({ type: 'route', route: 'hiking', ...tags });
+const about = (metres: number) => expect.closeTo(metres, -1.5);
+const valley = () => new Sketch().village('Steg', [0, 0]).village('Sücka', [4000, 0]);
+
+describe('signed routes', () => {
+  it('are assembled from members in any order, without their side branches', () => {
+    const sketch = valley();
+    const ways = [
+      sketch.path({}, [4000, 0], [3000, 0]),
+      sketch.path({}, [0, 0], [1000, 0]),
+      sketch.path({}, [2000, 0], [2000, 300]),
+      sketch.path({}, [1000, 0], [2000, 0], [3000, 0]),
+    ];
+    sketch.relation(hiking({ name: 'Valley Way' }), ...ways);
+    expect(sketch.catalog(level).trails).toMatchObject([
+      { id: 'r1', name: 'Valley Way', source: 'relation', routeType: 'pointToPoint', lengthM: about(4000) },
+    ]);
+  });
+
+  it('cross a gap only where a path does', () => {
+    const sketch = valley();
+    sketch.relation(
+      hiking({ name: 'Valley Way' }),
+      sketch.path({}, [0, 0], [2000, 0]),
+      sketch.path({}, [2060, 0], [4000, 0]),
+    );
+    expect(sketch.catalog()).toEqual({ trails: [], leftOut: { [LEFT_OUT.broken]: 1 } });
+    sketch.path({}, [2000, 0], [2030, 40], [2060, 0]);
+    expect(sketch.catalog().trails).toMatchObject([{ lengthM: about(4040) }]);
+  });
+
+  it('start at the bottom, and are named in that direction as the map spells it', () => {
+    const sketch = valley();
+    sketch.relation(hiking({ name: 'Suecka - Steg' }), sketch.path({}, [4000, 0], [0, 0]));
+    expect(sketch.catalog((x) => x / 10).trails).toMatchObject([
+      { name: 'Steg – Sücka', gainM: 400, lossM: 0 },
+    ]);
+  });
+
+  it('turn round where they end far from any road', () => {
+    const sketch = valley();
+    sketch.node([0, 3000], { natural: 'peak', name: 'Schönberg' });
+    sketch.relation(hiking({ from: 'Schönberg', to: 'Steg' }), sketch.path({}, [0, 3000], [0, 0]));
+    const [trail, ...others] = sketch.catalog(level).trails;
+    expect(trail).toMatchObject({ name: 'Steg – Schönberg', routeType: 'outAndBack', lengthM: about(6000) });
+    expect(trail!.description).toContain('from Steg to the summit of Schönberg.');
+    expect(others).toEqual([]);
+  });
+
+  it('still reach their goal when a way down to another trailhead is added', () => {
+    const sketch = new Sketch().village('Schaan', [0, 0]).village('Planken', [8700, 2000]);
+    sketch.node([9000, 0], { tourism: 'alpine_hut', name: 'Gafadura' });
+    sketch.relation(hiking({ name: 'Schaan - Gafadura' }), sketch.path({}, [0, 0], [8700, 0], [9000, 0]));
+    sketch.path({}, [8700, 0], [8700, 2000]);
+    expect(sketch.catalog(level).trails[0]).toMatchObject({
+      name: 'Schaan – Gafadura – Planken',
+      pois: [{ name: 'Gafadura', atM: about(9000) }],
+    });
+  });
+
+  it('begin a loop at its trailhead', () => {
+    const sketch = new Sketch().village('Steg', [1000, 1000]);
+    const [a, b, c, d] = square([0, 0], 1000) as [Point, Point, Point, Point];
+    sketch.relation(hiking({ name: 'Steg' }), sketch.path({}, a, b, c), sketch.path({}, c, d, a));
+    const [trail] = sketch.catalog(level).trails;
+    expect(trail).toMatchObject({ name: 'Steg Loop', routeType: 'loop', lengthM: about(4000) });
+    expect(distanceM(toPosition(trail!.trailhead), at(c))).toBeLessThan(1);
+  });
+
+  it('are cut into days between villages when they are long', () => {
+    const sketch = new Sketch()
+      .village('Ahorn', [0, 0])
+      .village('Birke', [21_000, 0])
+      .village('Eiche', [48_000, 0]);
+    const ways = Array.from({ length: 16 }, (_, i) => sketch.path({}, [3000 * i, 0], [3000 * (i + 1), 0]));
+    sketch.relation(hiking({ name: 'Tree Way', network: 'nwn' }), ...ways);
+    const lengths = sketch
+      .catalog(level)
+      .trails.map(({ name, lengthM }) => [name.includes('Birke'), lengthM]);
+    expect(lengths.sort()).toEqual([
+      [true, about(21_000)],
+      [true, about(27_000)],
+    ]);
+  });
+
+  it.each<[keyof typeof LEFT_OUT, Tags, Tags]>([
+    ['link', { name: 'Link', 'network:type': 'node_network' }, {}],
+    ['unnamed', { name: 'Steg -fixme' }, {}],
+    ['closed', { name: 'Estate Way' }, { access: 'private' }],
+    ['streets', { name: 'Town Way' }, { highway: 'residential' }],
+  ])('are left out as %s', (reason, routeTags, wayTags) => {
+    const sketch = valley();
+    sketch.relation(hiking(routeTags), sketch.path(wayTags, [0, 0], [4000, 0]));
+    expect(sketch.catalog()).toEqual({ trails: [], leftOut: { [LEFT_OUT[reason]]: 1 } });
+  });
+
+  it('are left out when they stop at the edge of the extract', () => {
+    const sketch = valley();
+    const ways = Array.from({ length: 12 }, (_, i) => sketch.path({}, [0, 400 * i], [0, 400 * (i + 1)]));
+    sketch.relation(hiking({ name: 'Steg - Faraway' }), ...ways, 999);
+    expect(sketch.catalog()).toEqual({ trails: [], leftOut: { [LEFT_OUT.cut]: 1 } });
+  });
+});
+
+describe('named paths', () => {
+  it('are joined into one trail whose id outlasts redrawing', () => {
+    const whole = valley();
+    whole.path({ name: 'Ridge Trail' }, [0, 0], [4000, 0]);
+    const split = valley();
+    split.path({ name: 'Stub Path' }, [1500, 0], [1500, 200]);
+    split.path({ name: 'Ridge Trail' }, [0, 0], [1500, 0]);
+    split.path({ name: 'Ridge Trail' }, [4000, 0], [1500, 0]);
+    expect(split.catalog().trails).toMatchObject([
+      {
+        id: whole.catalog().trails[0]!.id,
+        source: 'namedPath',
+        lengthM: about(4000),
+        junctions: [{ branches: [0] }],
+      },
+    ]);
+  });
+
+  it('get a walk-in from the nearest trailhead', () => {
+    const sketch = valley();
+    sketch.path({}, [0, 0], [0, 800]);
+    sketch.path({ name: 'Ledge Trail' }, [0, 2800], [0, 800]);
+    expect(sketch.catalog().trails).toMatchObject([{ routeType: 'outAndBack', lengthM: about(5600) }]);
+  });
+
+  it('are rides, with another way back up, when they are one-way bike trails', () => {
+    const sketch = valley();
+    sketch.path({ name: 'Jester', oneway: 'yes', 'mtb:scale': '1' }, [0, 1500], [0, 0]);
+    sketch.way({ highway: 'track' }, [0, 0], [700, 700], [0, 1500]);
+    expect(sketch.catalog().trails).toMatchObject([
+      { name: 'Jester', activities: ['bike'], routeType: 'loop' },
+    ]);
+  });
+});
+
+describe('generated hikes', () => {
+  const slope = (_: number, y: number) => 1000 + y / 5;
+  function mountain(tags: Tags): Sketch {
+    const sketch = new Sketch().village('Malbun', [0, 0]);
+    sketch.node([0, 3000], { natural: 'peak', name: 'Augstenberg' });
+    sketch.node([10, 1000], { natural: 'spring' });
+    sketch.path(tags, [0, 0], [0, 3000]);
+    return sketch;
+  }
+
+  it('go from a trailhead to a summit, and say that they are generated', () => {
+    expect(mountain({ sac_scale: 'hiking' }).catalog(slope).trails).toMatchObject([
+      {
+        name: 'Augstenberg from Malbun',
+        source: 'generated',
+        routeType: 'outAndBack',
+        gainM: about(600),
+        difficulty: 'moderate',
+        interests: ['summit'],
+        description: expect.stringContaining('Generated'),
+        pois: [
+          { type: 'water', name: 'Spring', atM: about(1000) },
+          { type: 'summit', atM: about(3000) },
+        ],
+      },
+    ]);
+  });
+
+  it('start where the path leaves a road when no trailhead is mapped', () => {
+    const sketch = new Sketch();
+    sketch.node([0, 3000], { natural: 'peak', name: 'Wildcat' });
+    sketch.path({}, [0, 0], [0, 3000]);
+    expect(sketch.catalog().leftOut).toEqual({ [LEFT_OUT.noTrailhead]: 1 });
+    sketch.way({ highway: 'secondary' }, [-900, 0], [0, 0], [900, 0]);
+    expect(sketch.catalog().trails).toMatchObject([{ name: 'Wildcat Out and Back', lengthM: about(6000) }]);
+  });
+
+  it('come back another way where that is no more exposed', () => {
+    const [gentle, exposed] = ['hiking', 'demanding_mountain_hiking'].map((sac_scale) => {
+      const sketch = mountain({});
+      sketch.path({ sac_scale }, [0, 3000], [900, 1500], [90, 150]);
+      sketch.path({}, [90, 150], [0, 0]);
+      return sketch.catalog(slope).trails[0]!.name;
+    });
+    expect([gentle, exposed]).toEqual(['Augstenberg Loop from Malbun', 'Augstenberg from Malbun']);
+  });
+
+  it.each<Tags>([
+    { sac_scale: 'alpine_hiking' },
+    { highway: 'via_ferrata' },
+    { informal: 'yes' },
+    { access: 'private' },
+  ])('never use %o', (tags) => expect(mountain(tags).catalog(slope).trails).toEqual([]));
+
+  it('warn of exposed and of ungraded steep ground', () => {
+    const [exposed] = mountain({ sac_scale: 'demanding_mountain_hiking' }).catalog(slope).trails;
+    const [steep] = mountain({}).catalog((_, y) => Math.min(y, 400) / 3).trails;
+    expect(exposed).toMatchObject({
+      difficulty: 'hard',
+      warnings: [expect.stringContaining('T3')],
+      flags: { dog: false },
+    });
+    expect(steep).toMatchObject({
+      difficulty: 'moderate',
+      warnings: [expect.stringContaining('nobody has graded')],
+    });
+  });
+
+  it('have an unknown climb without elevation, and are not called easy', () => {
+    expect(mountain({ sac_scale: 'hiking' }).catalog().trails).toMatchObject([
+      { gainM: null, difficulty: 'moderate' },
+    ]);
+  });
+});
+
+describe('whom a trail suits', () => {
+  function flagsOn(tags: Tags, heightAt: (x: number) => number = level, midway?: Tags): string[] {
+    const sketch = valley();
+    sketch.path({ name: 'River Walk', surface: 'asphalt', ...tags }, [0, 0], [2000, 0], [4000, 0]);
+    if (midway) sketch.node([2000, 0], midway);
+    const { flags, flagReasons } = sketch.catalog(heightAt).trails[0]!;
+    expect(Object.keys(flagReasons)).toEqual(
+      Object.entries(flags).flatMap(([flag, isSet]) => (isSet ? [flag] : [])),
+    );
+    return Object.keys(flagReasons);
+  }
+
+  it('is everyone on a level, paved, car-free path', () => {
+    expect(flagsOn({})).toEqual(['dog', 'kid', 'stroller', 'wheelchair']);
+  });
+
+  it('needs evidence of the surface and the slope', () => {
+    expect(flagsOn({ surface: undefined })).toEqual(['dog']);
+    expect(flagsOn({}, () => NaN)).toEqual(['dog']);
+  });
+
+  it('is not a wheelchair on gravel or a slope', () => {
+    expect(flagsOn({ surface: 'compacted' })).toEqual(['dog', 'kid', 'stroller']);
+    expect(flagsOn({}, (x) => Math.min(x, 600) * 0.08)).toEqual(['dog', 'kid', 'stroller']);
+  });
+
+  it('heeds stiles and dog bans', () => {
+    expect(flagsOn({}, level, { barrier: 'stile' })).toEqual(['kid']);
+    expect(flagsOn({ dog: 'no' })).not.toContain('dog');
+  });
+});
+
+it('makes an empty catalog of an extract with no paths', () => {
+  expect(valley().catalog()).toEqual({ trails: [], leftOut: {} });
+});
