@@ -1,4 +1,4 @@
-export { type Overlay, overlayLayers, OVERLAYS } from './overlays';
+export { FIRST_LABEL_LAYER, type Overlay, overlayLayers, OVERLAYS } from './overlays';
 export { type MapTheme, type Palette, PALETTES } from './palette';
 export * from './relief-frame';
 export * from './schema';

@@ -8,6 +8,9 @@ import { FONTS } from './schema';
 export const OVERLAYS = ['trails', 'route', 'track', 'pins', 'pois', 'marker', 'position'] as const;
 export type Overlay = (typeof OVERLAYS)[number];
 
+/** Lines go beneath the map's lettering, which begins with this layer. */
+export const FIRST_LABEL_LAYER = 'road-name';
+
 /** Features of `trails` and `pins` carry the trail's `id`. Those of `pois` carry a `kind` and a `name`. */
 export function overlayLayers(theme: MapTheme): Record<Overlay, LayerSpecification[]> {
   const palette = PALETTES[theme];
@@ -65,7 +68,7 @@ export function overlayLayers(theme: MapTheme): Record<Overlay, LayerSpecificati
       },
     ],
     track: casedLine('track', palette.position, 3),
-    pins: [dot('pins', palette.trail, 6)],
+    pins: [dot('pins', palette.trail, 5)],
     pois: [
       {
         id: 'pois',

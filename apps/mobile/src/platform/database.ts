@@ -9,6 +9,7 @@ export type Statement = [sql: string, values?: Scalar[]];
 export const useDatabaseWait = create(() => ({ openInAnotherTab: false }));
 
 async function runTogether(db: DB, statements: Statement[]): Promise<void> {
+  if (statements.length === 1) return void (await db.execute(...statements[0]!));
   await db.execute('begin');
   try {
     for (const [sql, values] of statements) await db.execute(sql, values);
@@ -48,4 +49,19 @@ export function select<Row>(sql: string, values: Scalar[] = []): Promise<Row[]> 
 /** Runs the statements as one transaction. */
 export function write(...statements: Statement[]): Promise<void> {
   return inTurn(async () => runTogether(await (opened ??= open()), statements));
+}
+
+/** One statement for any number of rows, since each statement is a trip to another thread. */
+export function insertRows(
+  table: string,
+  onConflict: 'ignore' | 'replace',
+  rows: (string | number | null)[][],
+): Statement {
+  const columns = rows[0]?.map((_, i) => `value ->> ${i}`);
+  return columns
+    ? [
+        `insert or ${onConflict} into ${table} select ${columns.join()} from json_each(?)`,
+        [JSON.stringify(rows)],
+      ]
+    : ['select 1'];
 }

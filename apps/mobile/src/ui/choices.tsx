@@ -4,7 +4,7 @@ import { Touchable } from './button';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { FLOATING, RADIUS, SPACE, TARGET, useColours } from './theme';
+import { FLOATING, RADIUS, SPACE, TARGET, useColours, useIsWide } from './theme';
 
 interface ChipProps {
   label: string;
@@ -18,7 +18,7 @@ interface ChipProps {
 export function Chip({ label, on, onPress, icon, role = 'checkbox', floating }: ChipProps): ReactNode {
   const colours = useColours();
   const ink = on ? 'onBrand' : 'ink';
-  const shown = icon ?? (on ? 'check' : undefined);
+  const shown = icon ?? (on && role === 'checkbox' ? 'check' : undefined);
   return (
     <Touchable
       role={role}
@@ -48,8 +48,15 @@ export function Chip({ label, on, onPress, icon, role = 'checkbox', floating }: 
   );
 }
 
-/** A line of chips that scrolls sideways, out to the edges of its parent. */
+/** A line of chips that scrolls sideways, or wraps on a wide screen, where a mouse could not scroll it. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+  if (useIsWide()) {
+    return (
+      <Row wrap gap="xs" style={{ rowGap: 0, paddingHorizontal: SPACE.l }}>
+        {children}
+      </Row>
+    );
+  }
   return (
     <ScrollView
       horizontal

@@ -11,6 +11,7 @@ export async function serveWebApp(app: FastifyInstance, webDir: string): Promise
   await app.register(fastifyStatic, {
     root: webDir,
     preCompressed: true,
+    suppressWarning: true,
     cacheControl: false,
     setHeaders(reply, path) {
       const hashed = HASHED_FOLDERS.some((folder) => path.slice(webDir.length).includes(folder));

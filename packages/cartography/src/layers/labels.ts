@@ -92,6 +92,8 @@ export function labelLayers(palette: Palette, theme: MapTheme, units: Units): La
         'text-font': [FONTS.bold],
         'text-size': byKind({ city: 18, town: 16, village: 14 }, 12),
         'text-padding': 6,
+        // Above the village, where trailheads do not hide it.
+        'text-offset': [0, -1.2],
       },
       paint: lettering(palette, palette.text),
     },

@@ -1,6 +1,6 @@
 import type { ActivitySummary } from '@switchback/api';
 import type { Fix } from '@switchback/core';
-import { select, type Statement, write } from '@/platform/database';
+import { insertRows, select, write } from '@/platform/database';
 
 export type SyncState = 'local' | 'uploading' | 'synced' | 'failed';
 
@@ -17,11 +17,17 @@ export function readFixes(activityId: string): Promise<Fix[]> {
 
 /** A fix that arrives twice is stored once. */
 export function storeFixes(activityId: string, fixes: readonly Fix[]): Promise<void> {
-  const insert = ({ t, lon, lat, ele, acc, segment, eleSource }: Fix): Statement => [
-    'insert or ignore into fixes values (?, ?, ?, ?, ?, ?, ?, ?)',
-    [activityId, t, lon, lat, ele ?? null, acc ?? null, segment ?? 0, eleSource ?? 'gps'],
-  ];
-  return write(...fixes.map(insert));
+  const rows = fixes.map(({ t, lon, lat, ele, acc, segment, eleSource }) => [
+    activityId,
+    t,
+    lon,
+    lat,
+    ele ?? null,
+    acc ?? null,
+    segment ?? 0,
+    eleSource ?? 'gps',
+  ]);
+  return write(insertRows('fixes', 'ignore', rows));
 }
 
 export function eraseActivity(id: string): Promise<void> {

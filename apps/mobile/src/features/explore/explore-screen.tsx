@@ -106,7 +106,7 @@ export function ExploreScreen(): ReactNode {
   if (wide) {
     return (
       <ColumnAndMap map={map}>
-        <Column gap="s" style={{ paddingVertical: SPACE.l, paddingBottom: SPACE.s }}>
+        <Column gap="s" style={{ paddingVertical: SPACE.l, paddingBottom: SPACE.s, zIndex: 1 }}>
           {controls}
         </Column>
         <Results {...list} onHover={setHovered} />

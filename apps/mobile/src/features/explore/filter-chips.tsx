@@ -39,8 +39,8 @@ export function FilterChips({ search, floating }: { search: Search; floating: bo
         {chip('activity', 'bike', ACTIVITY_NAMES.bike)}
         {chip('difficulty', 'easy', DIFFICULTY_NAMES.easy)}
         {chip('routeType', 'loop', ROUTE_TYPE_NAMES.loop)}
-        {chip('flags', 'kid', FLAG_NAMES.kid)}
-        {chip('flags', 'dog', FLAG_NAMES.dog)}
+        {floating && chip('flags', 'kid', FLAG_NAMES.kid)}
+        {floating && chip('flags', 'dog', FLAG_NAMES.dog)}
       </ChipStrip>
       {open && <FilterDialog search={search} onClose={() => setOpen(false)} />}
     </>

@@ -1,6 +1,6 @@
 import { foldText, type Place, type Position, rankPlaces } from '@switchback/core';
 import { keepCopy, openApi, serverOrLocal } from '@/features/server';
-import { select, type Statement, write } from '@/platform/database';
+import { insertRows, select, write } from '@/platform/database';
 
 export interface Geocoder {
   search: (text: string, near?: Position) => Promise<Place[]>;
@@ -25,11 +25,12 @@ async function searchServer(text: string, near: Position | undefined): Promise<P
   const { items } = await openApi.searchPlaces({
     query: { q: text, near: near && [near[0], near[1]], limit: MAX_RESULTS },
   });
-  const store = (place: Place): Statement => [
-    'insert or replace into places values (?, ?, ?)',
-    [place.id, foldText(`${place.name} ${place.areaName}`), JSON.stringify(place)],
-  ];
-  keepCopy(write(...items.map(store)));
+  const rows = items.map((place) => [
+    place.id,
+    foldText(`${place.name} ${place.areaName}`),
+    JSON.stringify(place),
+  ]);
+  keepCopy(write(insertRows('places', 'replace', rows)));
   return items;
 }
 

@@ -12,10 +12,12 @@ import type { Search, useTrailSearch } from './trail-search';
 const SORTS: Record<TrailSort, string> = {
   best: 'Best',
   near: FEATURES.nearMe.name,
-  centre: 'Map centre',
+  centre: 'Centre',
   length: 'Shortest',
-  gain: 'Least climb',
+  gain: 'Flattest',
 };
+
+const FIRST_ROWS = 12;
 
 interface ResultsProps {
   search: Search;
@@ -93,15 +95,22 @@ export function Results({
     </Column>
   );
   return (
-    <FlashList
-      data={results.error && !results.isFetchNextPageError ? [] : results.data?.trails}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <TrailRow trail={item} onHover={onHover} />}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<NoResults {...{ search, results, onGoHome }} />}
-      onEndReached={() => results.hasNextPage && !results.isFetching && void results.fetchNextPage()}
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderScrollComponent={renderScrollComponent}
-    />
+    <Column grow>
+      {header}
+      {/* New results get a new list: it starts at the top, and the keyboard meets its rows in their order. */}
+      <FlashList
+        key={results.data?.trails
+          .slice(0, FIRST_ROWS)
+          .map(({ id }) => id)
+          .join()}
+        data={results.error && !results.isFetchNextPageError ? [] : results.data?.trails}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <TrailRow trail={item} onHover={onHover} />}
+        ListEmptyComponent={<NoResults {...{ search, results, onGoHome }} />}
+        onEndReached={() => results.hasNextPage && !results.isFetching && void results.fetchNextPage()}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderScrollComponent={renderScrollComponent}
+      />
+    </Column>
   );
 }

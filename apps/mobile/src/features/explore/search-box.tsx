@@ -98,12 +98,13 @@ export function SearchBox({
           ...FLOATING,
           gap: 0,
           height: BOX_HEIGHT,
-          paddingLeft: SPACE.l,
           borderRadius: RADIUS.pill,
           backgroundColor: colours.surface,
         }}
       >
-        <Icon name="search" colour="brand" />
+        <Column style={{ position: 'absolute', left: SPACE.l, pointerEvents: 'none' }}>
+          <Icon name="search" colour="brand" />
+        </Column>
         <TextInput
           aria-label="Search places and trails"
           placeholder="Search places and trails"
@@ -124,19 +125,26 @@ export function SearchBox({
             flex: 1,
             minWidth: 0,
             height: BOX_HEIGHT,
-            paddingHorizontal: SPACE.m,
+            paddingHorizontal: BOX_HEIGHT,
             borderRadius: RADIUS.pill,
             color: colours.ink,
           }}
         />
-        {text !== '' && <IconButton icon="close" label="Clear the search" onPress={() => settle('')} />}
+        {text !== '' && (
+          <Column style={{ position: 'absolute', right: SPACE.xs }}>
+            <IconButton icon="close" label="Clear the search" onPress={() => settle('')} />
+          </Column>
+        )}
       </Row>
       {open && !places.isPending && (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={{
             ...FLOATING,
-            marginTop: SPACE.s,
+            position: 'absolute',
+            top: BOX_HEIGHT + SPACE.s,
+            left: 0,
+            right: 0,
             maxHeight: height / 2,
             borderRadius: RADIUS.control,
             backgroundColor: colours.surface,

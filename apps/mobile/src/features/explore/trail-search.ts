@@ -3,7 +3,7 @@ import { searchTrails, searchableTrail, type TrailSummary } from '@switchback/co
 import { keepPreviousData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { keepCopy, serverOrLocal } from '@/features/server';
 import { api } from '@/features/session';
-import { select, type Statement, write } from '@/platform/database';
+import { insertRows, select, write } from '@/platform/database';
 
 export type Search = Omit<TrailQuery, 'limit' | 'cursor'>;
 type Results = Page<TrailSummary> & { total: number };
@@ -13,12 +13,9 @@ const KEPT_SUMMARIES = 2000;
 
 async function searchServer(query: TrailQuery, signal: AbortSignal): Promise<Results> {
   const page = await api.searchTrails({ query, signal });
-  const seen = page.items.map((trail): Statement => [
-    'insert or replace into seenTrails values (?, ?, ?)',
-    [trail.id, JSON.stringify(trail), Date.now()],
-  ]);
+  const seen = page.items.map((trail) => [trail.id, JSON.stringify(trail), Date.now()]);
   keepCopy(
-    write(...seen, [
+    write(insertRows('seenTrails', 'replace', seen), [
       'delete from seenTrails where id in (select id from seenTrails order by seenAt desc limit -1 offset ?)',
       [KEPT_SUMMARIES],
     ]),

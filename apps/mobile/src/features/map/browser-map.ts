@@ -1,4 +1,4 @@
-import { type Overlay, overlayLayers, OVERLAYS } from '@switchback/cartography';
+import { FIRST_LABEL_LAYER, type Overlay, overlayLayers, OVERLAYS } from '@switchback/cartography';
 import { wrapBbox } from '@switchback/core';
 import {
   type GeoJSONSource,
@@ -7,7 +7,7 @@ import {
   setWorkerUrl,
   type StyleSpecification,
 } from 'maplibre-gl';
-import { boundsOf, MAX_ZOOM, MOVE_MS, type RendererProps } from './renderer-props';
+import { boundsOf, MAX_ZOOM, moveMs, type RendererProps } from './renderer-props';
 
 const TAP_REACH_PX = 12;
 
@@ -17,11 +17,14 @@ function styleOf({ mapStyle, theme, overlays }: RendererProps): StyleSpecificati
   const sources = Object.fromEntries(
     OVERLAYS.map((name) => [name, { type: 'geojson', data: overlays[name] } as const]),
   );
-  return {
-    ...mapStyle,
-    sources: { ...mapStyle.sources, ...sources },
-    layers: [...mapStyle.layers, ...Object.values(overlayLayers(theme)).flat()],
-  };
+  const added = Object.values(overlayLayers(theme)).flat();
+  const layers = [...mapStyle.layers, ...added.filter(({ type }) => type !== 'line')];
+  layers.splice(
+    layers.findIndex(({ id }) => id === FIRST_LABEL_LAYER),
+    0,
+    ...added.filter(({ type }) => type === 'line'),
+  );
+  return { ...mapStyle, sources: { ...mapStyle.sources, ...sources }, layers };
 }
 
 /** A MapLibre GL JS map that follows a renderer's props. */
@@ -66,7 +69,7 @@ export class BrowserMap {
     this.#props = props;
     if (props.mapStyle !== before.mapStyle) this.#map.setStyle(styleOf(props), { diff: false });
     else this.#draw(OVERLAYS.filter((name) => props.overlays[name] !== before.overlays[name]));
-    if (props.camera !== before.camera) this.#look(MOVE_MS);
+    if (props.camera !== before.camera) this.#look(moveMs(props.camera));
   }
 
   remove(): void {
@@ -91,7 +94,7 @@ export class BrowserMap {
     else
       this.#map.easeTo({
         center: [camera.centre[0], camera.centre[1]],
-        zoom: camera.zoom ?? this.#map.getZoom(),
+        zoom: camera.zoom,
         offset,
         duration,
       });

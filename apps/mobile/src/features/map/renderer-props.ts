@@ -10,7 +10,7 @@ export interface Padding {
 }
 
 /** Where the map should look. It moves each time it is given a new object. */
-export type Camera = { bbox: Bbox } | { centre: Position; zoom?: number };
+export type Camera = { bbox: Bbox } | { centre: Position; zoom: number };
 
 /** What MapLibre Native and MapLibre GL JS are both given. */
 export interface RendererProps {
@@ -24,7 +24,9 @@ export interface RendererProps {
   onTrailPress?: ((id: string) => void) | undefined;
 }
 
-export const MOVE_MS = 500;
+/** Following a position jumps: gliding after every fix would keep the GPU, and the battery, busy all day. */
+export const moveMs = (camera: Camera): number => ('bbox' in camera ? 500 : 0);
+
 export const MAX_ZOOM = 17;
 
 /** MapLibre wants east beyond 180 for a box across the antimeridian. */

@@ -8,10 +8,10 @@ import {
   Map as NativeMap,
   type MapProps,
 } from '@maplibre/maplibre-react-native';
-import { overlayLayers, OVERLAYS } from '@switchback/cartography';
+import { FIRST_LABEL_LAYER, overlayLayers, OVERLAYS } from '@switchback/cartography';
 import { wrapBbox } from '@switchback/core';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { boundsOf, type Camera, MAX_ZOOM, MOVE_MS, type Padding, type RendererProps } from './renderer-props';
+import { boundsOf, type Camera, MAX_ZOOM, moveMs, type Padding, type RendererProps } from './renderer-props';
 
 function stopFor(camera: Camera, padding: Padding): CameraStop {
   return 'bbox' in camera
@@ -33,7 +33,7 @@ export function Renderer({
   const layers = useMemo(() => overlayLayers(theme), [theme]);
   const moveTo = useEffectEvent((next: Camera) => {
     if (next !== first.camera)
-      void cameraRef.current?.setStop({ ...stopFor(next, padding), duration: MOVE_MS, easing: 'ease' });
+      void cameraRef.current?.setStop({ ...stopFor(next, padding), duration: moveMs(next), easing: 'ease' });
   });
   useEffect(() => moveTo(camera), [camera]);
 
@@ -62,7 +62,11 @@ export function Renderer({
           }
         >
           {layers[name].map((layer) => (
-            <Layer key={layer.id} {...(layer as LayerProps)} />
+            <Layer
+              key={layer.id}
+              {...(layer as LayerProps)}
+              beforeId={layer.type === 'line' ? FIRST_LABEL_LAYER : undefined}
+            />
           ))}
         </GeoJSONSource>
       ))}

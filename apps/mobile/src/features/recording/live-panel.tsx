@@ -35,7 +35,6 @@ export function LivePanel({ outing }: { outing: Outing }): ReactNode {
   const totals = recordingTotals(outing.recording);
   const recording = draft.state === 'recording';
   const notes = [
-    !recording && 'Paused',
     draft.simulated && 'Simulated',
     `Elevation ${totals.eleM === null ? 'unknown' : measureText(height(totals.eleM, units))}`,
     course && `${measureText(distance(remainingM(course, guidance), units))} to go`,

@@ -6,7 +6,7 @@ import { clockMs } from './outing';
 import { receiveFixes, useRecorder } from './recorder';
 
 const SPEEDS = { '1': '1×', '10': '10×', '60': '60×' };
-const TICK_MS = 250;
+const TICK_MS = 500;
 const FIX_EVERY_MS = 1000;
 
 const useSimulator = create<{ speed: keyof typeof SPEEDS; walker: Walker }>(() => ({
@@ -24,8 +24,12 @@ export function useSimulation(): void {
     const stepM = (course.lengthM / outing.draft.trail.estimatedSec) * (FIX_EVERY_MS / 1000);
     let t = clockMs(outing, Date.now());
     let owedMs = 0;
+    let feeding = false;
     useSimulator.setState({ walker: { ...NEW_WALKER, atM: guidance.doneM } });
     const timer = setInterval(() => {
+      // On a slow machine the walker slows down, so that no queue builds up ahead of Pause.
+      if (feeding) return;
+      feeding = true;
       let { walker } = useSimulator.getState();
       const fixes: Fix[] = [];
       for (
@@ -37,7 +41,7 @@ export function useSimulation(): void {
         [walker, fixes[fixes.length]] = stepWalker(course, walker, stepM, (t += FIX_EVERY_MS));
       }
       useSimulator.setState({ walker });
-      attempt(receiveFixes(fixes));
+      attempt(receiveFixes(fixes).finally(() => (feeding = false)));
     }, TICK_MS);
     return () => clearInterval(timer);
   }, [running]);

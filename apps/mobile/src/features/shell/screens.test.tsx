@@ -1,0 +1,57 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Linking, Platform } from 'react-native';
+import { openApi, queryClient } from '@/features/server';
+import { device } from '@/testing/device';
+import { bestLoop, walk } from '@/testing/launch';
+
+const PATIENTLY = { timeout: 20_000 };
+
+const press = async (name: string, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }, PATIENTLY));
+
+async function open(initialUrl: string) {
+  await renderRouter('./app', { initialUrl });
+  jest.useRealTimers();
+}
+
+afterEach(() => queryClient.clear());
+
+test('with location denied, Record explains, disables Start and opens the settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  device.permission = 'denied';
+  await open('/record');
+  await press('Open location settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+  device.permission = 'granted';
+});
+
+test('a guest opens a trail from the native map, saves it through sign-in, follows it and saves the outing', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const trail = await bestLoop({ openApi });
+  await open('/');
+  await screen.findByText(/\d+ trails here/, {}, PATIENTLY);
+  const pins = screen.getByTestId('source-pins');
+  const features = pins.props.data.features.filter(
+    ({ properties }: { properties: { id: string } }) => properties.id === trail.id,
+  );
+  await fireEvent(pins, 'press', { nativeEvent: { features } });
+
+  await press('Directions');
+  expect(openUrl.mock.lastCall![0]).toContain(
+    `${Platform.OS === 'ios' ? 'maps.apple.com/?daddr=' : 'geo:'}${trail.trailhead.lat},${trail.trailhead.lon}`,
+  );
+  await press('Save');
+  await press('Free');
+  await screen.findByRole('button', { name: 'Saved' }, PATIENTLY);
+
+  await press('Navigate');
+  await press('Start');
+  await screen.findByRole('button', { name: 'Pause' }, PATIENTLY);
+  await act(() => walk(trail, 0, 500, { startMs: Date.now() }));
+  expect(screen.getByLabelText('Distance: 0.50 km')).toBeOnTheScreen();
+  await press('Pause');
+  await press('Finish');
+  await press('Save activity');
+  expect(await screen.findByText('Synced', {}, PATIENTLY)).toBeOnTheScreen();
+});

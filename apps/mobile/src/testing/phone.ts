@@ -1,0 +1,68 @@
+// Stand-ins for the native modules, which cannot run here. SQLite is the real library, through Node's binding.
+import { device as mockDevice, phoneFetch } from './device';
+
+Object.assign(globalThis, { fetch: phoneFetch });
+
+jest.mock('@op-engineering/op-sqlite', () => ({
+  openAsync: async () => ({
+    async execute(sql: string, values: unknown[] = []) {
+      if (mockDevice.diskFull && sql.startsWith('insert')) throw new Error('database or disk is full');
+      const statement = mockDevice.sqlite.prepare(sql);
+      if (!statement.reader) statement.run(values);
+      return { rows: statement.reader ? statement.all(values).map((row) => ({ ...(row as object) })) : [] };
+    },
+  }),
+}));
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key: string) => mockDevice.keychain.get(key) ?? null,
+  setItemAsync: async (key: string, value: string) => void mockDevice.keychain.set(key, value),
+  deleteItemAsync: async (key: string) => void mockDevice.keychain.delete(key),
+}));
+
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4, BestForNavigation: 6 },
+  ActivityType: { Fitness: 3 },
+  getForegroundPermissionsAsync: async () => ({ status: mockDevice.permission }),
+  requestForegroundPermissionsAsync: async () => ({ status: mockDevice.permission }),
+  requestBackgroundPermissionsAsync: async () => ({ status: 'denied' }),
+  startLocationUpdatesAsync: async (_task: string, options: object) => void (mockDevice.tracking = options),
+  hasStartedLocationUpdatesAsync: async () => mockDevice.tracking !== null,
+  stopLocationUpdatesAsync: async () => void (mockDevice.tracking = null),
+}));
+
+jest.mock('expo-task-manager', () => ({
+  defineTask: (_name: string, task: typeof mockDevice.locationTask) => (mockDevice.locationTask = task),
+}));
+jest.mock('expo-speech', () => ({
+  speak: (text: string) => mockDevice.spoken.push(text),
+  stop: async () => undefined,
+}));
+jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => undefined }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ regionCode: 'LI' }],
+  getCalendars: () => [{ timeZone: 'Europe/Vaduz' }],
+}));
+
+jest.mock('@maplibre/maplibre-react-native', () => {
+  const { createElement } = require('react');
+  const view =
+    (testID: string) =>
+    ({ ref, ...props }: { ref?: unknown; id?: string }) =>
+      createElement('View', { ...props, testID: props.id ? `${testID}-${props.id}` : testID });
+  return { Map: view('map'), Camera: view('camera'), GeoJSONSource: view('source'), Layer: view('layer') };
+});
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+  useBottomSheetScrollableCreator: () => undefined,
+}));
+jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings', () => ({
+  installUIRuntimeBindings: () => undefined,
+}));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));

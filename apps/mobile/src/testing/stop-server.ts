@@ -1,0 +1,1 @@
+export default () => (globalThis as unknown as { stopServer: () => Promise<void> }).stopServer();

@@ -1,0 +1,64 @@
+import { execFile } from 'node:child_process';
+import { expect, onTestFinished, test } from 'vitest';
+import { BIN, ServerProcess } from '../../../testing/server-process';
+import { emptyStore, testServer } from './testing/test-server';
+import { writeValley } from './testing/valley';
+
+async function commandLine() {
+  const store = await emptyStore();
+  const env = { DATABASE_URL: store.databaseUrl ?? '' };
+  const run = (...args: string[]) =>
+    new Promise<{ code: unknown; stdout: string; stderr: string }>((resolve) => {
+      execFile(
+        process.execPath,
+        [BIN, ...args, '--data', store.dataDir],
+        { env: { ...process.env, ...env } },
+        (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
+      );
+    });
+  return {
+    store,
+    env,
+    run,
+    json: async (...args: string[]) => JSON.parse((await run(...args, '--json')).stdout),
+  };
+}
+
+test('regions are added, listed and removed beside a running server, whose port cannot be taken twice', async () => {
+  const { store, env, run, json } = await commandLine();
+  const server = await new ServerProcess('--data', store.dataDir).start(env);
+  onTestFinished(() => server.stop('SIGTERM'));
+  const { sources, elevationPath } = await writeValley(store.dataDir);
+
+  expect(await json('region', 'add', ...sources, '--dem', elevationPath)).toMatchObject({
+    name: 'valley',
+    trailCount: 3,
+    hasElevation: true,
+  });
+  await expect
+    .poll(async () => (await (await fetch(`${server.url}/api/trails`)).json()).total, { timeout: 5000 })
+    .toBe(3);
+  expect(await json('region', 'list')).toMatchObject([{ name: 'valley' }]);
+  expect(await json('region', 'remove', 'valley')).toEqual({ removed: 'valley' });
+  expect(await run('serve', '--port', new URL(server.url).port)).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^error: Port \d+ is in use.*\n$/),
+  });
+});
+
+test('a plan is granted through the given day', async () => {
+  const { store, json } = await commandLine();
+  const { api } = await (await testServer({ store })).member('hiker@example.org');
+  await json('user', 'grant', 'Hiker@example.org', 'peak', '--until', '2099-12-31');
+  expect(await api.getMe()).toMatchObject({ tier: 'peak', tierExpiresAt: '2099-12-31T23:59:59.999Z' });
+});
+
+test.each([
+  [['region', 'add', 'nowhere.osm.pbf'], 'no file or folder at nowhere.osm.pbf'],
+  [['region', 'remove', 'atlantis'], 'no region named "atlantis"'],
+  [['user', 'grant', 'nobody@example.org', 'plus'], 'No account has the email'],
+  [['user', 'grant', 'a@example.org', 'plus', '--until', '01/02/2030'], 'year-month-day'],
+])('%j fails with one line that names the cause', async (args, cause) => {
+  const { code, stdout, stderr } = await (await commandLine()).run(...args);
+  expect([code, stdout, stderr.trim().split('\n')]).toEqual([1, '', [expect.stringContaining(cause)]]);
+});

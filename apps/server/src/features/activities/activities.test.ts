@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { type ActivityUpload, everyItem } from '@switchback/api';
+import { offsetBy } from '@switchback/core';
+import { expect, test } from 'vitest';
+import { testServer } from '../../testing/test-server';
+
+const START_MS = Date.UTC(2026, 6, 4, 7);
+
+/** A kilometre north in 1,000 s, climbing 100 m. */
+function upload(changes: Partial<ActivityUpload> = {}, startMs = START_MS) {
+  const track = Array.from({ length: 1001 }, (_, i) => ({
+    lon: 9.5,
+    lat: offsetBy([9.5, 47], 0, i)[1],
+    ele: 500 + i / 10,
+    t: startMs + i * 1000,
+    acc: 5,
+  }));
+  return {
+    params: { id: randomUUID() },
+    body: {
+      type: 'hike',
+      title: `<b>"Up"</b>'); --`,
+      privacy: 'private',
+      track,
+      ...changes,
+    } satisfies ActivityUpload,
+  };
+}
+
+test('the server counts the figures itself, and a repeated upload is harmless', async () => {
+  const { api, user } = await (await testServer()).member();
+  const request = upload({ trailId: 'unknown-here', timeZone: 'Europe/Vaduz', simulated: true });
+  await Promise.all([api.putActivity(request), api.putActivity(request)]);
+  const activity = await api.getActivity(request);
+  expect(activity).toMatchObject({
+    ...request.body,
+    trailId: null,
+    distanceM: 1000,
+    movingSec: 1000,
+    elapsedSec: 1000,
+    startedAt: '2026-07-04T07:00:00.000Z',
+  });
+  expect(activity.gainM).toBeCloseTo(100, 0);
+  expect((await api.listActivities({ params: user })).items).toHaveLength(1);
+});
+
+test('a track without heights has an unknown gain', async () => {
+  const { api } = await (await testServer()).member();
+  const track = upload().body.track.map(({ ele, ...fix }) => fix);
+  expect((await api.putActivity(upload({ track }))).gainM).toBeNull();
+});
+
+test.each(['private', 'followers'] as const)(
+  'nobody else can see, replace or delete a %s activity',
+  async (privacy) => {
+    const { member, guest } = await testServer();
+    const [owner, stranger] = [await member(), await member()];
+    const request = upload({ privacy });
+    await owner.api.putActivity(request);
+    for (const call of [
+      guest.getActivity,
+      stranger.api.getActivity,
+      stranger.api.putActivity,
+      stranger.api.deleteActivity,
+    ]) {
+      await expect(call(request)).rejects.toMatchObject({ status: 404 });
+    }
+    expect((await stranger.api.listActivities({ params: owner.user })).items).toEqual([]);
+    await owner.api.deleteActivity(request);
+    await expect(owner.api.getActivity(request)).rejects.toMatchObject({ status: 404 });
+  },
+);
+
+test("others see a public activity's figures, but not where it went", async () => {
+  const { member, guest } = await testServer();
+  const request = upload({ privacy: 'public' });
+  await (await member()).api.putActivity(request);
+  expect(await guest.getActivity(request)).toMatchObject({ distanceM: 1000, track: [], outlines: [] });
+});
+
+test('the list pages from newest to oldest', async () => {
+  const { api, user } = await (await testServer()).member();
+  for (const day of [2, 1, 3, 1])
+    await api.putActivity(upload({ title: String(day) }, START_MS + day * 86_400_000));
+  const activities = await everyItem((cursor) =>
+    api.listActivities({ params: user, query: { cursor, limit: 1 } }),
+  );
+  expect(activities.map(({ title }) => title)).toEqual(['3', '2', '1', '1']);
+});
+
+test('a bad upload is refused with the field that is wrong', async () => {
+  const { member, guest } = await testServer();
+  const { api } = await member();
+  await expect(guest.putActivity(upload({ track: [] }))).rejects.toMatchObject({ status: 401 });
+  await expect(api.putActivity(upload({ track: [{ lat: 91, lon: 0, t: 0 }] }))).rejects.toThrow(
+    'track.0.lat',
+  );
+  await expect(api.putActivity(upload({ timeZone: 'Middle/Earth' }))).rejects.toThrow('timeZone');
+  await expect(api.putActivity(upload({ title: 'a\0b' }))).rejects.toThrow('title');
+});

@@ -1,0 +1,51 @@
+import { trailReliefUrl } from '@switchback/api';
+import { expect, test } from 'vitest';
+import { emptyStore, testServer } from '../../testing/test-server';
+import { importValley } from '../../testing/valley';
+import { updateUser } from '../accounts';
+
+const VALLEY_TILE = '12/2156/1438';
+
+test('the base map, its glyphs and icons, and trail pictures are open to all', async () => {
+  const { apiUrl, guest } = await testServer({ store: await importValley(await emptyStore()) });
+  const { mapVersion } = await guest.getMeta();
+  const tile = await fetch(`${apiUrl}/tiles/map/${VALLEY_TILE}?v=${mapVersion}`);
+  expect(await tile.text()).toContain('Mühleholz');
+  expect(tile.headers.get('cache-control')).toContain('immutable');
+
+  const paths = [
+    'tiles/world/0/0/0',
+    `tiles/paths/${VALLEY_TILE}`,
+    'map/sprites/icons@2x.png',
+    'map/glyphs/source-sans-regular/3584-3839.pbf',
+    'tiles/map/12/1/1',
+    `tiles/relief/${VALLEY_TILE}`,
+    'map/sprites/LICENSE.txt',
+  ];
+  expect(await Promise.all(paths.map(async (path) => (await fetch(`${apiUrl}/${path}`)).status))).toEqual([
+    200, 200, 200, 200, 204, 204, 400,
+  ]);
+
+  const picture = await fetch(
+    trailReliefUrl(apiUrl, (await guest.searchTrails()).items[0]!.id, { shape: 'wide', theme: 'dark' }),
+  );
+  expect((await picture.text()).slice(0, 16)).toContain('WEBP');
+});
+
+test('topo tiles open only with the key of a member who still has the plan', async () => {
+  const { apiUrl, member, store } = await testServer({ store: await importValley(await emptyStore()) });
+  const { api, user, accessToken } = await member();
+  const statuses = (key: string) =>
+    Promise.all(
+      ['terrain', 'contours'].map(
+        async (set) => (await fetch(`${apiUrl}/tiles/${set}/${VALLEY_TILE}?key=${key}`)).status,
+      ),
+    );
+  await expect(api.getTileKey()).rejects.toMatchObject({ status: 402 });
+  await updateUser(store.db, user, { tier: 'plus' });
+  const { key } = await api.getTileKey();
+  expect(await statuses(key)).toEqual([200, 200]);
+  expect(await statuses(accessToken)).toEqual([401, 401]);
+  await updateUser(store.db, user, { tier: 'free' });
+  expect(await statuses(key)).toEqual([402, 402]);
+});
