@@ -41,11 +41,11 @@ async function importRegion(source: string, elevationPath: string) {
   return { manifest: region.manifest, trails };
 }
 
-it('makes at least 40 trails of the sample island, from all three sources', async () => {
+it('makes at least 45 trails of the sample island, from all three sources', async () => {
   const { source, elevationPath } = await writeSampleIsland(folder());
   const { manifest, trails } = await importRegion(source, elevationPath);
   expect(manifest).toMatchObject({ title: ISLAND_NAME, hasElevation: true });
-  expect(trails.length).toBeGreaterThanOrEqual(40);
+  expect(trails.length).toBeGreaterThanOrEqual(45);
   expect(new Set(trails.map((trail) => trail.source)).size).toBe(3);
   expect(TRAIL_FLAGS.filter((flag) => trails.some(({ flags }) => flags[flag]))).toEqual(TRAIL_FLAGS);
 }, 180_000);

@@ -19,7 +19,7 @@ const TRACK = {
 const LANE = { gradient: 0.07, tags: { highway: 'unclassified', surface: 'asphalt' } };
 /** The lakes that can be driven to, so that not every walk starts at sea level. */
 const LAKES_WITH_ROADS = 3;
-const SHORE_PATH = { gradient: 0.16, tags: { highway: 'footway', surface: 'fine_gravel' } };
+const SHORE_PATH = { gradient: 0.16, tags: { highway: 'footway', surface: 'fine_gravel', bicycle: 'yes' } };
 const PATH = { gradient: 0.16, tags: { highway: 'path', surface: 'ground' } };
 
 interface SignedRoute {
@@ -59,7 +59,7 @@ function layOut(
   for (const village of villages) {
     const [shore] = pickSpread(1, 0, (cell) =>
       heights[cell]! > 2 && heights[cell]! < 4
-        ? -Math.abs(metresApart(cell, village.cell) - 1300)
+        ? -Math.abs(metresApart(cell, village.cell) - 1000)
         : -Infinity,
     );
     const name = `${village.name} Promenade`;

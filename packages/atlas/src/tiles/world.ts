@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { TILE_SETS } from '@switchback/cartography';
-import { bboxCentre, bboxOfLine, type Position } from '@switchback/core';
+import { bboxCentre, bboxOfLine, type Position, unwrapLine } from '@switchback/core';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import type { Polygon } from '../extract';
@@ -9,15 +9,9 @@ import { rectangleOf } from './coast';
 import { type MapFeature, signedArea } from './feature';
 import { tileCutter } from './vector-tiles';
 
-/** The data is drawn on a globe, where a line may step across the antimeridian. On a flat map it has to run on. */
-function unwrap(line: number[][]): Position[] {
-  let last = line[0]![0]!;
-  return line.map(([lon, lat]): Position => [(last = lon! + 360 * Math.round((last - lon!) / 360)), lat!]);
-}
-
 /** A ring that goes right round the globe is Antarctica's coast, and closes over the pole. */
 function flatRing(ring: number[][]): Position[] {
-  const flat = unwrap(ring);
+  const flat = unwrapLine(ring as Position[]);
   const [first, last] = [flat[0]!, flat.at(-1)!];
   return Math.abs(first[0] - last[0]) < 180 ? flat : [...flat, [last[0], -90], [first[0], -90], first];
 }
@@ -57,7 +51,7 @@ export async function worldTileCutter(): Promise<ReturnType<typeof tileCutter>> 
       layer: 'border',
       minZoom: 1,
       properties: {},
-      shape: { type: 'LineString', coordinates: unwrap(border) },
+      shape: { type: 'LineString', coordinates: unwrapLine(border as Position[]) },
     });
   }
   return tileCutter(features, TILE_SETS.world.maxZoom);

@@ -164,6 +164,9 @@ describe('on any graph', () => {
     fc.assert(
       fc.property(trips, ({ graph, profile, router, from, to }) => {
         const cheapest = dijkstraCost(graph, profile, from, to);
+        // A router that has been busy changes its bound, so it is asked both fresh and after much other work.
+        expect(router.route(from, to)?.cost ?? Infinity).toBeCloseTo(cheapest, 6);
+        for (let i = 0; i < 100; i++) router.route({ edge: i % 8, atM: 0 }, { edge: (i >> 3) % 8, atM: 1 });
         expect(router.route(from, to)?.cost ?? Infinity).toBeCloseTo(cheapest, 6);
         expect(router.routesFrom(from, [from, to], Infinity)[1]?.cost ?? Infinity).toBeCloseTo(cheapest, 6);
       }),

@@ -57,6 +57,7 @@ export class Router {
   /** The cheapest way from one spot to another, or null when there is none. */
   route(from: Spot, to: Spot, { maxCost = Infinity, avoid }: RouteOptions = {}): Route | null {
     const { arcCosts } = this;
+    this.search.prepareIfWorthwhile(from);
     const usual = [...new Set(avoid?.edges)]
       .flatMap((edge) => [2 * edge, 2 * edge + 1])
       .map((arc) => ({ arc, cost: arcCosts[arc]! }));

@@ -13,6 +13,8 @@ export interface Route {
 const BOUND_SHARE = 0.999;
 const BOUND_SLACK_M = 0.5;
 
+const BEACON_COUNT = 8;
+
 /** Metres from the Earth's centre. A chord is a lower bound that costs one root and knows no antimeridian. */
 function cartesian([lon, lat]: Position): [number, number, number] {
   const ringM = EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE);
@@ -33,6 +35,9 @@ export class Search {
   private readonly stamps: Uint32Array;
   private readonly queue = new FlatQueue();
   private stamp = 0;
+  /** For each of a few vertices on the rim of the network, the cost from it to every vertex. */
+  private beacons: Float64Array[] = [];
+  private settledByAStar = 0;
 
   constructor(
     private readonly graph: PathGraph,
@@ -57,6 +62,45 @@ export class Search {
   toMany(from: Spot, targets: readonly Spot[], maxCost: number): (Route | null)[] {
     this.spread(from, null, maxCost);
     return targets.map((to) => this.trace(from, to, maxCost));
+  }
+
+  /**
+   * The straight line is a weak bound where costs are mostly climb. Beacons give a far better one by the
+   * triangle inequality, at the price of a full search each, so they are made only once A* has spent as much.
+   */
+  prepareIfWorthwhile(near: Spot): void {
+    const { graph, costTo, stamps } = this;
+    if (this.beacons.length > 0 || this.settledByAStar < BEACON_COUNT * costTo.length) return;
+    const costsFrom = (spot: Spot): Float64Array => {
+      this.spread(spot, null, Infinity);
+      return costTo.map((cost, vertex) => (stamps[vertex] === this.stamp + 1 ? cost : Infinity));
+    };
+    let remoteness = costsFrom(near);
+    while (this.beacons.length < BEACON_COUNT) {
+      let furthest = 0;
+      for (let vertex = 0, most = -1; vertex < remoteness.length; vertex++) {
+        if (remoteness[vertex]! > most && remoteness[vertex]! < Infinity)
+          most = remoteness[(furthest = vertex)]!;
+      }
+      const { edge, fromM } = stretchOfArc(graph, graph.outArcs[graph.firstOut[furthest]!]!);
+      const beacon = costsFrom({ edge, atM: fromM });
+      remoteness = remoteness.map((cost, vertex) => Math.min(cost, beacon[vertex]!));
+      this.beacons.push(beacon);
+    }
+  }
+
+  /** The beacons that reach the goal, with their cost to it. Those that bound this trip best come first. */
+  private beaconsFor(from: Spot, goal: Spot): { costs: Float64Array; toGoal: number }[] {
+    const { graph } = this;
+    const costOf = (costs: Float64Array, { edge, atM }: Spot): number =>
+      Math.min(
+        costs[graph.arcTail[2 * edge]!]! + this.costAlong(edge, 0, atM),
+        costs[graph.arcTail[2 * edge + 1]!]! + this.costAlong(edge, graph.edgeLengthM[edge]!, atM),
+      );
+    return this.beacons
+      .map((costs) => ({ costs, toGoal: costOf(costs, goal), toStart: costOf(costs, from) }))
+      .filter(({ toGoal, toStart }) => toGoal + toStart < Infinity)
+      .sort((a, b) => b.toGoal - b.toStart - (a.toGoal - a.toStart));
   }
 
   private costAlong(edge: number, fromM: number, toM: number): number {
@@ -84,6 +128,8 @@ export class Search {
     let limit =
       goal?.edge === from.edge ? Math.min(maxCost, this.costAlong(from.edge, from.atM, goal.atM)) : maxCost;
 
+    const [first, second] = goal ? this.beaconsFor(from, goal) : [];
+
     const reach = (vertex: number, cost: number, by: number): void => {
       stamps[vertex] = reached;
       costTo[vertex] = cost;
@@ -91,7 +137,12 @@ export class Search {
       const x = xyz[3 * vertex]! - goalX;
       const y = xyz[3 * vertex + 1]! - goalY;
       const z = xyz[3 * vertex + 2]! - goalZ;
-      queue.push(vertex, cost + pull * Math.sqrt(x * x + y * y + z * z));
+      const straight = pull * Math.sqrt(x * x + y * y + z * z);
+      const bound =
+        first && second
+          ? Math.max(straight, first.toGoal - first.costs[vertex]!, second.toGoal - second.costs[vertex]!)
+          : straight;
+      queue.push(vertex, cost + bound);
     };
 
     queue.clear();
@@ -104,6 +155,7 @@ export class Search {
       const vertex = queue.pop()!;
       if (stamps[vertex] === settled) continue;
       stamps[vertex] = settled;
+      if (goal) this.settledByAStar++;
       if (goal && (vertex === goalStart || vertex === goalEnd)) {
         limit = Math.min(limit, this.costVia(2 * goal.edge, goal), this.costVia(2 * goal.edge + 1, goal));
       }
