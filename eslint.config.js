@@ -47,6 +47,8 @@ export default defineConfig(
       ],
     },
   },
+  // Kysely's builders are made to be destructured.
+  { files: ['apps/server/**'], rules: { '@typescript-eslint/unbound-method': 'off' } },
   {
     files: [...tests, ...configs],
     extends: [tseslint.configs.disableTypeChecked],

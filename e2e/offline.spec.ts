@@ -7,6 +7,7 @@ import {
   shown,
   signInToDemo,
   signUp,
+  startRecording,
   tab,
   trailRows,
   walk,
@@ -60,7 +61,7 @@ test('with the server away and the token expired, a member sees favourites and r
   await trailRows(page).filter({ hasText: trail.name }).click();
   await walk(page, pointsAlong(trail, 0, 0));
   await button(page, 'Navigate').click();
-  await button(page, 'Start').click();
+  await startRecording(page);
   await walk(page, pointsAlong(trail, 0, 150));
   await finishAndSave(page, 'No signal');
   await expect(shown(page, 'Local')).toBeVisible();
@@ -74,8 +75,8 @@ test('a recording survives a reload, and a second tab waits for the first', asyn
   await signInToDemo(page, 'Free');
   await walk(page, pointsAlong(trail, 0, 0));
   await tab(page, 'Record').click();
-  await button(page, 'Start').click();
-  await walk(page, pointsAlong(trail, 0, 120));
+  await startRecording(page);
+  await walk(page, pointsAlong(trail, 0, 180));
   const recorded = { name: /^Distance: 0\.1\d km/ };
   await expect(page.getByRole('group', recorded)).toBeVisible();
 

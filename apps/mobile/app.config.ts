@@ -25,7 +25,8 @@ export default {
     description: 'Find a trail, follow it, record it.',
   },
   plugins: [
-    'expo-router',
+    // Routes that load on demand could not be opened once the connection is gone.
+    ['expo-router', { asyncRoutes: false }],
     'expo-secure-store',
     '@maplibre/maplibre-react-native',
     ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 160, backgroundColor: GREEN }],

@@ -10,6 +10,7 @@ const UNCOMPILED = [
   'lucide-react-native',
   'flatbush',
   'flatqueue',
+  'pbf',
 ];
 
 const project = (platform) => {

@@ -7,7 +7,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 const MAX_NAME_LENGTH = 50;
 
-export const ROLES = ['member', 'moderator'] as const;
+const ROLES = ['member', 'moderator'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const DEMO_ACCOUNTS = [...TIERS, 'moderator'] as const;

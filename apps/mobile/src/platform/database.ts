@@ -9,7 +9,10 @@ export type Statement = [sql: string, values?: Scalar[]];
 export const useDatabaseWait = create(() => ({ openInAnotherTab: false }));
 
 async function runTogether(db: DB, statements: Statement[]): Promise<void> {
-  if (statements.length === 1) return void (await db.execute(...statements[0]!));
+  if (statements.length === 1) {
+    await db.execute(...statements[0]!);
+    return;
+  }
   await db.execute('begin');
   try {
     for (const [sql, values] of statements) await db.execute(sql, values);

@@ -1,7 +1,10 @@
 // Stand-ins for the native modules, which cannot run here. SQLite is the real library, through Node's binding.
 import { device as mockDevice, phoneFetch } from './device';
 
+// Expo would install its own fetch, which needs a native module.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 Object.assign(globalThis, { fetch: phoneFetch });
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 jest.mock('@op-engineering/op-sqlite', () => ({
   openAsync: async () => ({
@@ -47,10 +50,10 @@ jest.mock('expo-localization', () => ({
 
 jest.mock('@maplibre/maplibre-react-native', () => {
   const { createElement } = require('react');
-  const view =
-    (testID: string) =>
-    ({ ref, ...props }: { ref?: unknown; id?: string }) =>
-      createElement('View', { ...props, testID: props.id ? `${testID}-${props.id}` : testID });
+  const view = (name: string) =>
+    function NativeView({ ref, ...props }: { ref?: unknown; id?: string }) {
+      return createElement('View', { ...props, testID: props.id ? `${name}-${props.id}` : name });
+    };
   return { Map: view('map'), Camera: view('camera'), GeoJSONSource: view('source'), Layer: view('layer') };
 });
 

@@ -1,5 +1,5 @@
-export { type PagePosition, readCursor, toPage } from './paging';
-export { notFound, Refusal, requireFeature, signInNeeded } from './refusals';
-export { type Authenticate, type Call, createRouter, type Router } from './router';
+export { readCursor, toPage } from './paging';
+export { notFound, Refusal, requireFeature } from './refusals';
+export { type Authenticate, createRouter, type Router } from './router';
 export { createHttpServer } from './server';
 export { serveWebApp } from './web-app';

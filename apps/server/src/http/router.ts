@@ -8,7 +8,7 @@ export type Authenticate = (accessToken: string) => Promise<User | null>;
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
-export interface Call<E extends Endpoint> {
+interface Call<E extends Endpoint> {
   params: Parsed<E['params']>;
   query: Parsed<E['query']>;
   body: Parsed<E['body']>;
@@ -19,7 +19,7 @@ export interface Call<E extends Endpoint> {
 
 type Limits = Pick<RouteShorthandOptions, 'bodyLimit' | 'config'>;
 
-export interface File {
+interface File {
   bytes: Uint8Array;
   contentType: string;
   contentEncoding?: string | undefined;
@@ -83,10 +83,9 @@ export function createRouter(api: FastifyInstance, authenticate: Authenticate): 
         response: { ...replies, default: problems },
       },
       // Before the body is read, so that only members can make the server take in a large one.
-      preParsing:
-        access === 'open'
-          ? []
-          : async (request) => request.setDecorator('user', await userOf(request, access)),
+      preParsing: async (request) => {
+        if (access !== 'open') request.setDecorator('user', await userOf(request, access));
+      },
       handler: (request, reply) => {
         const { params, query, body } = request;
         return answer({ params, query, body, user: request.getDecorator('user'), request, reply } as Call<E>);

@@ -1,8 +1,8 @@
 export const OFF_ROUTE_M = 40;
-export const OFF_ROUTE_FIXES = 3;
-export const BACK_ON_ROUTE_M = 20;
+const OFF_ROUTE_FIXES = 3;
+const BACK_ON_ROUTE_M = 20;
 /** A start further from the line than this is the walk to the trail, not a wrong turn. */
-export const APPROACH_FROM_M = 200;
+const APPROACH_FROM_M = 200;
 /** On the way to the trail, losing this much ground is worth one remark. */
 const WALKING_AWAY_M = 150;
 

@@ -1,6 +1,6 @@
 import type { ElevationSource, Fix } from './activity';
 
-export const GAIN_AVERAGE_POINTS = 5;
+const GAIN_AVERAGE_POINTS = 5;
 /** Outside these, a height is a device's code for "unknown". */
 const LOWEST_GROUND_M = -450;
 const HIGHEST_GROUND_M = 8900;
@@ -13,6 +13,8 @@ const SPIKES_TO_REBASE = 4;
 const FULL_SMOOTHING_SEC = 30;
 const FULL_DEAD_BAND_M = 10;
 const FULL_NOISE_M = 0.12;
+/** A GPS chip smooths its heights, which hides a large drift behind small zigzags. */
+const FULL_GPS_NOISE_M = 0.01;
 const NOISE_WINDOW_POINTS = 240;
 
 /** The running state of turning a series of heights into metres climbed. */
@@ -89,7 +91,7 @@ export function stepClimb(climb: Climb | null, fix: Fix, resting: boolean): Clim
   const points = Math.min(climb.points + 1, NOISE_WINDOW_POINTS);
   const zigzagM = stepM * climb.rawStepM < 0 ? Math.min(Math.abs(stepM), Math.abs(climb.rawStepM)) : 0;
   const noiseM = climb.noiseM + (zigzagM - climb.noiseM) / points;
-  const noisiness = Math.min(1, noiseM / FULL_NOISE_M);
+  const noisiness = Math.min(1, noiseM / (climb.source === 'gps' ? FULL_GPS_NOISE_M : FULL_NOISE_M));
   const smoothM =
     climb.smoothM + (ele - climb.smoothM) * (1 - Math.exp(-sec / (FULL_SMOOTHING_SEC * noisiness)));
 

@@ -2,10 +2,10 @@ import { type LatLon, wrapDegrees } from '../geo';
 import type { Fix } from './activity';
 import { metresBetween } from './fix-filter';
 
-export const MIN_MOVING_MPS = 0.5;
-export const MAX_COUNTED_STOP_SEC = 10;
+const MIN_MOVING_MPS = 0.5;
+const MAX_COUNTED_STOP_SEC = 10;
 /** A metre climbed takes as long as eight on the flat, so slow steep going is still moving. */
-export const VERTICAL_EFFORT = 8;
+const VERTICAL_EFFORT = 8;
 
 /** Positions are averaged over this long to tell travel from jitter. */
 const SMOOTHING_SEC = 8;

@@ -77,6 +77,15 @@ test('noisy heights on a long descent show almost no climb', () => {
   ).toBeLessThan(15);
 });
 
+test("a GPS chip's drift on the flat is not climb", () => {
+  const jitter = noise(5, 0.6);
+  const drift = (sec: number) => 4 * Math.sin(sec / 20) + jitter();
+  expect(
+    summarizeTrack(seconds(3600, (sec) => fixAt(sec, sec * 3, { ele: 500 + drift(sec), eleSource: 'gps' })))
+      .gainM,
+  ).toBeLessThan(15);
+});
+
 test('slow, steep going is moving', () => {
   expect(
     summarizeTrack(seconds(3600, (sec) => fixAt(sec, sec / 3, { ele: 900 + sec / 10 }))).movingSec,

@@ -10,13 +10,15 @@ export interface TrackSummary {
   outlines: string[];
 }
 
+const toMillimetre = (metres: number): number => Math.round(metres * 1000) / 1000;
+
 /** The figures of a finished track, the same on the phone and on the server. */
 export function summarizeTrack(track: readonly Fix[]): TrackSummary {
   const { recording, lines } = measureTrack(track);
   const { distanceM, gainM, movingSec } = recordingTotals(recording);
   return {
-    distanceM: Math.round(distanceM * 10) / 10,
-    gainM: gainM === null ? null : Math.round(gainM * 10) / 10,
+    distanceM: toMillimetre(distanceM),
+    gainM: gainM === null ? null : toMillimetre(gainM),
     movingSec: Math.round(movingSec),
     outlines: lines.map((line) => outlineOf(line.map(positionOfFix), distanceM)),
   };

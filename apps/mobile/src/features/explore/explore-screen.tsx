@@ -69,7 +69,10 @@ export function ExploreScreen(): ReactNode {
     show(around(found));
   };
   const sortBy = (sort: TrailSort): void => {
-    if (sort === 'near') return withFeature('nearMe', () => attempt(findMe().then(() => setNearFirst(true))));
+    if (sort === 'near') {
+      withFeature('nearMe', () => attempt(findMe().then(() => setNearFirst(true))));
+      return;
+    }
     setNearFirst(false);
     setSearchParams({ sort, bbox });
   };

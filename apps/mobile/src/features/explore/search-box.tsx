@@ -117,9 +117,7 @@ export function SearchBox({
             setText(typed);
             setTyping(true);
           }}
-          onSubmitEditing={() =>
-            q && attempt(queryClient.fetchQuery(placeQuery).then(([best]) => choose(best)))
-          }
+          onSubmitEditing={() => q && attempt(queryClient.query(placeQuery).then(([best]) => choose(best)))}
           style={{
             ...TYPE.body,
             flex: 1,

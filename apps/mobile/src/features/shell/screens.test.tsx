@@ -1,4 +1,6 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 import { openApi, queryClient } from '@/features/server';
 import { device } from '@/testing/device';
@@ -9,10 +11,8 @@ const PATIENTLY = { timeout: 20_000 };
 const press = async (name: string, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }, PATIENTLY));
 
-async function open(initialUrl: string) {
-  await renderRouter('./app', { initialUrl });
-  jest.useRealTimers();
-}
+// The router's own helper would fake the timers, which real requests need.
+const open = (location: string) => render(<ExpoRoot context={getMockContext('./app')} location={location} />);
 
 afterEach(() => queryClient.clear());
 

@@ -108,7 +108,9 @@ export function TrailFacts({
       <Column gap="s">
         <PageTitle>{trail.name}</PageTitle>
         <Text colour="inkMuted">
-          {[ROUTE_TYPE_NAMES[trail.routeType], trail.areaName].filter(Boolean).join(' · ')}
+          {[ROUTE_TYPE_NAMES[trail.routeType], trail.areaName, trail.source === 'generated' && 'Generated']
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
         <Row>
           <TrailGrade trail={trail} />
@@ -134,13 +136,6 @@ export function TrailFacts({
         ))}
         <Text>{trail.description}</Text>
         {trail.sample && <Banner calm icon="info" text="Sample: this island is made up." />}
-        {trail.source === 'generated' && (
-          <Banner
-            calm
-            icon="trail"
-            text="Generated from mapped paths. It may not be signposted as one route."
-          />
-        )}
         {children}
       </Column>
       <ElevationProfile line={trail.geometry.coordinates} onPoint={onPoint} />
