@@ -1,6 +1,15 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { distanceM, lineLengthM, TRAIL_FLAGS } from '@switchback/core';
+import {
+  distanceM,
+  guideFix,
+  lineLengthM,
+  NEW_GUIDANCE,
+  NEW_WALKER,
+  planCourse,
+  stepWalker,
+  TRAIL_FLAGS,
+} from '@switchback/core';
 import { describe, expect, it } from 'vitest';
 import { hasRealData, realData } from '../../../../testing/real-data';
 import { readElevation } from '../dem';
@@ -13,6 +22,23 @@ import { buildTrails } from '../trails';
 import { buildRegion, readRegion, REGION_FORMAT, type RegionTrail } from '.';
 
 const { folder } = scratchFolder();
+
+/** Walks a trail under guidance, and tells of everything but turns, and whether it came at the end. */
+function guidedWalk({ geometry, junctions }: RegionTrail) {
+  const course = planCourse(geometry.coordinates, junctions);
+  const told = [];
+  for (let walker = NEW_WALKER, guidance = NEW_GUIDANCE, t = 0; walker.atM < course.lengthM; t += 8000) {
+    const [moved, fix] = stepWalker(course, walker, 8, t);
+    const [next, events] = guideFix(course, guidance, fix);
+    [walker, guidance] = [moved, next];
+    told.push(
+      ...events
+        .filter(({ type }) => type !== 'turn')
+        .map(({ type }) => ({ type, atEnd: course.lengthM - walker.atM < 50 })),
+    );
+  }
+  return told;
+}
 
 /** Builds a region and reads it back, checking what must hold for the trails of any region. */
 async function importRegion(source: string, elevationPath: string) {
@@ -38,6 +64,8 @@ async function importRegion(source: string, elevationPath: string) {
     }
     if (!region.manifest.hasElevation) expect(gainM, name).toBeNull();
   }
+  for (const trail of trails)
+    expect(guidedWalk(trail), trail.name).toEqual([{ type: 'arrived', atEnd: true }]);
   return { manifest: region.manifest, trails };
 }
 

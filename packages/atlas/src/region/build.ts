@@ -32,10 +32,11 @@ export interface BuildOptions {
 }
 
 /** Relief and contours reach this far around mapped things, and so leave out open sea and the gaps between patches. */
-const TERRAIN_MARGIN_M = 4000;
+const RELIEF_MARGIN_M = 9000;
+const CONTOUR_MARGIN_M = 3000;
 const PRESENCE_DEG = 0.02;
 
-function tilesNearData(extract: Extract, { minZoom, maxZoom }: TileSetInfo): TileAddress[] {
+function tilesNearData(extract: Extract, { minZoom, maxZoom }: TileSetInfo, marginM: number): TileAddress[] {
   const [west, south, east, north] = extract.bbox;
   const spots = new Map<string, [number, number]>();
   for (const { nodeIds } of extract.ways.values()) {
@@ -47,7 +48,7 @@ function tilesNearData(extract: Extract, { minZoom, maxZoom }: TileSetInfo): Til
   }
   const tiles = new Map<string, TileAddress>();
   for (const spot of spots.values()) {
-    const around = padBbox([...spot, ...spot], TERRAIN_MARGIN_M);
+    const around = padBbox([...spot, ...spot], marginM);
     for (let z = minZoom; z <= maxZoom; z++)
       for (const address of tilesCovering(around, z)) tiles.set(address.join(), address);
   }
@@ -91,15 +92,16 @@ export async function buildRegion({
     vectorTilesOf(mapFeaturesOf(extract), bbox, stage('Map')),
   );
 
-  const ground = (set: TileSetInfo): TileAddress[] => (elevation.hasData ? tilesNearData(extract, set) : []);
+  const ground = (set: TileSetInfo, marginM: number): TileAddress[] =>
+    elevation.hasData ? tilesNearData(extract, set, marginM) : [];
   const terrainTiles = makeTiles(
-    ground(TILE_SETS.terrain),
+    ground(TILE_SETS.terrain, RELIEF_MARGIN_M),
     (address) => terrainTile(elevation, address),
     stage('Relief'),
   );
   await writeArchive(archivePath(outDir, 'terrain'), TileType.Png, bbox, terrainTiles);
   const contourTiles = makeTiles(
-    ground(TILE_SETS.contours),
+    ground(TILE_SETS.contours, CONTOUR_MARGIN_M),
     (address) => contourTile(elevation, address),
     stage('Contours'),
   );

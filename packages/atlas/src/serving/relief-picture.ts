@@ -50,8 +50,29 @@ function paintOf(palette: Palette, layer: string, kind: unknown): string {
   return `fill="none" stroke="${layer === 'road' ? palette.road : palette.waterLine}" stroke-opacity=".7"`;
 }
 
+/** Detail finer than this is lost in the picture anyway. */
+const MIN_STEP_PX = 1.5;
+
+/** A ring or line in SVG's notation, or nothing if it would not show. Drawing them is most of a picture's cost. */
+function pathData({ width, height }: ReliefFrame, points: [x: number, y: number][]): string {
+  const outside =
+    points.every(([x]) => x < 0) ||
+    points.every(([x]) => x > width) ||
+    points.every(([, y]) => y < 0) ||
+    points.every(([, y]) => y > height);
+  if (outside) return '';
+  const kept = [points[0]!];
+  for (const point of points) {
+    const last = kept.at(-1)!;
+    if (Math.abs(point[0] - last[0]) + Math.abs(point[1] - last[1]) >= MIN_STEP_PX) kept.push(point);
+  }
+  return kept.length > 1
+    ? `M${kept.map(([x, y]) => `${Math.round(x * 4) / 4} ${Math.round(y * 4) / 4}`).join('L')}`
+    : '';
+}
+
 async function drawGround(store: TileStore, frame: ReliefFrame, palette: Palette): Promise<Buffer> {
-  const { sizePx, tiles } = tilesUnder(frame, TILE_SETS.map, 400);
+  const { sizePx, tiles } = tilesUnder(frame, TILE_SETS.map, 640);
   const decoded = await Promise.all(
     tiles.map(async (tile) => ({ ...tile, layers: featuresOfTiles(await store.parts('map', tile.address)) })),
   );
@@ -59,13 +80,16 @@ async function drawGround(store: TileStore, frame: ReliefFrame, palette: Palette
     decoded.flatMap(({ layers, left, top }) =>
       (layers.get(layer) ?? []).map((feature) => {
         const scale = sizePx / feature.extent;
-        const rings = feature
+        const data = feature
           .loadGeometry()
-          .map(
-            (ring) =>
-              `M${ring.map(({ x, y }) => `${(left + x * scale).toFixed(1)} ${(top + y * scale).toFixed(1)}`).join('L')}`,
-          );
-        return `<path ${paintOf(palette, layer, feature.properties.kind)} d="${rings.join('')}"/>`;
+          .map((ring) =>
+            pathData(
+              frame,
+              ring.map(({ x, y }) => [left + x * scale, top + y * scale]),
+            ),
+          )
+          .join('');
+        return data && `<path ${paintOf(palette, layer, feature.properties.kind)} d="${data}"/>`;
       }),
     ),
   );
@@ -121,8 +145,8 @@ export async function reliefPicture(
     // Pale paper has little room to get brighter, and dark paper has a lot. Shadows lean to blue.
     const factor = 1 + (light < 0 ? light : light * (theme === 'light' ? 0.2 : 2));
     pixels[3 * i]! *= factor;
-    pixels[3 * i + 1]! *= factor < 1 ? factor ** 0.88 : factor;
-    pixels[3 * i + 2]! *= factor < 1 ? factor ** 0.7 : factor;
+    pixels[3 * i + 1]! *= light < 0 ? 1 + light * 0.9 : factor;
+    pixels[3 * i + 2]! *= light < 0 ? 1 + light * 0.74 : factor;
   }
   return sharp(pixels, { raw: { width, height, channels: 3 } })
     .webp({ quality: 80, effort: 2 })

@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 import { Chip, FLOATING, RADIUS, SPACE, useColours } from '@/ui';
 import { Results } from './results';
 
-const PEEK_HEIGHT = 64;
+const PEEK_HEIGHT = 68;
 const [MAP_ONLY, LIST_ONLY] = [0, 2];
 
 function SheetResults(props: ComponentProps<typeof Results>): ReactNode {
@@ -25,54 +25,53 @@ export function ResultsSheet({ halfHeight, topInset, onCover, ...results }: Resu
   const [index, setIndex] = useState(1);
   const listed = index === LIST_ONLY;
   return (
-    <>
-      <BottomSheet
-        ref={sheet}
-        index={1}
-        snapPoints={[PEEK_HEIGHT, halfHeight, '100%']}
-        topInset={topInset}
-        enableDynamicSizing={false}
-        animateOnMount={false}
-        // A mouse wheel cannot drag the sheet, so in browsers the list always scrolls.
-        enableContentPanningGesture={Platform.OS !== 'web'}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={({ style }) => (
-          <View
-            style={[
-              style,
-              FLOATING,
-              {
-                borderTopLeftRadius: RADIUS.sheet,
-                borderTopRightRadius: RADIUS.sheet,
-                backgroundColor: colours.surface,
-              },
-            ]}
-          />
-        )}
-        handleComponent={() => (
-          <View style={{ alignItems: 'center', paddingVertical: SPACE.m }}>
-            <View style={{ width: 40, height: 4, borderRadius: 2, backgroundColor: colours.inkMuted }} />
-          </View>
-        )}
-        onChange={(next) => {
-          setIndex(next);
-          onCover(next === MAP_ONLY ? PEEK_HEIGHT : halfHeight);
-        }}
-      >
-        <SheetResults {...results} />
-      </BottomSheet>
-      <View style={{ position: 'absolute', bottom: SPACE.s, right: SPACE.l }}>
-        <Chip
-          floating
-          on
-          role="button"
-          icon={listed ? 'map' : 'list'}
-          label={listed ? 'Map' : 'List'}
-          onPress={() => sheet.current?.snapToIndex(listed ? MAP_ONLY : LIST_ONLY)}
+    <BottomSheet
+      ref={sheet}
+      index={1}
+      snapPoints={[PEEK_HEIGHT, halfHeight, '100%']}
+      topInset={topInset}
+      enableDynamicSizing={false}
+      animateOnMount={false}
+      // A mouse wheel cannot drag the sheet, so in browsers the list always scrolls.
+      enableContentPanningGesture={Platform.OS !== 'web'}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={({ style }) => (
+        <View
+          style={[
+            style,
+            FLOATING,
+            {
+              borderTopLeftRadius: RADIUS.sheet,
+              borderTopRightRadius: RADIUS.sheet,
+              backgroundColor: colours.surface,
+            },
+          ]}
         />
-      </View>
-    </>
+      )}
+      handleComponent={() => (
+        <View style={{ alignItems: 'center', paddingVertical: SPACE.s }}>
+          <View style={{ width: 40, height: 4, borderRadius: 2, backgroundColor: colours.inkMuted }} />
+        </View>
+      )}
+      onChange={(next) => {
+        setIndex(next);
+        onCover(next === MAP_ONLY ? PEEK_HEIGHT : halfHeight);
+      }}
+    >
+      <SheetResults
+        {...results}
+        toggle={
+          <Chip
+            on
+            role="button"
+            icon={listed ? 'map' : 'list'}
+            label={listed ? 'Map' : 'List'}
+            onPress={() => sheet.current?.snapToIndex(listed ? MAP_ONLY : LIST_ONLY)}
+          />
+        }
+      />
+    </BottomSheet>
   );
 }

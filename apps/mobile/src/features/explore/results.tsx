@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTier } from '@/features/plans';
 import { OfflineBanner, useMeta } from '@/features/server';
 import { TrailRow } from '@/features/trail';
-import { Banner, Chip, ChipStrip, Column, EmptyState, ErrorState, LoadingRows, SPACE, Text } from '@/ui';
+import { Banner, Chip, ChipStrip, Column, EmptyState, ErrorState, LoadingRows, Row, SPACE, Text } from '@/ui';
 import { trailCount } from './filter-dialog';
 import { countFilters, NO_FILTERS, setSearchParams } from './search-params';
 import type { Search, useTrailSearch } from './trail-search';
@@ -26,6 +26,8 @@ interface ResultsProps {
   sample: boolean;
   onSort: (sort: TrailSort) => void;
   onGoHome: () => void;
+  /** Switches between the map and the list. */
+  toggle?: ReactNode;
   onHover?: (trail: TrailSummary | null) => void;
   renderScrollComponent?: FlashListProps<TrailSummary>['renderScrollComponent'];
 }
@@ -65,6 +67,7 @@ export function Results({
   sample,
   onSort,
   onGoHome,
+  toggle,
   onHover,
   renderScrollComponent,
 }: ResultsProps): ReactNode {
@@ -72,9 +75,12 @@ export function Results({
   const header = (
     <Column gap="xs" style={{ paddingBottom: SPACE.xs }}>
       <Column gap="s" style={{ paddingHorizontal: SPACE.l }}>
-        <Text kind="heading" role="heading" aria-level={1} aria-live="polite">
-          {results.data ? `${trailCount(results.data.total)} here` : 'Trails'}
-        </Text>
+        <Row style={{ justifyContent: 'space-between' }}>
+          <Text kind="heading" role="heading" aria-level={1} aria-live="polite">
+            {results.data ? `${trailCount(results.data.total)} here` : 'Trails'}
+          </Text>
+          {toggle}
+        </Row>
         <OfflineBanner text="These are trails you have seen before." />
         {sample && <Banner calm icon="info" text="Sample: this island is made up." />}
       </Column>

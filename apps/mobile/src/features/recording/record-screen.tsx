@@ -4,6 +4,7 @@ import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Camera, locate, TrailMap, useHomeCamera } from '@/features/map';
+import { ElevationProfile } from '@/features/trail';
 import { attempt, Column, ColumnAndMap, SPACE, useColours, useIsWide } from '@/ui';
 import { CuePanel } from './cue-panel';
 import { LivePanel } from './live-panel';
@@ -23,6 +24,7 @@ export function RecordScreen(): ReactNode {
   const trail = outing ? outing.draft.trail : planned;
   const home = useHomeCamera();
   const [located, setLocated] = useState<Position | null>(null);
+  const [pointed, setPointed] = useState<Position | null>(null);
   /** Where the camera was when the user took hold of the map. Until then it follows. */
   const [held, setHeld] = useState<{ camera: Camera; outingId: string | undefined } | null>(null);
   useFocusEffect(useCallback(() => attempt(checkLocationAccess()), []));
@@ -45,6 +47,7 @@ export function RecordScreen(): ReactNode {
       route={trail?.geometry.coordinates}
       pois={trail?.pois}
       track={outing?.runs}
+      marker={pointed}
       position={position}
       onViewChange={(_, byUser) => byUser && setHeld({ camera, outingId: outing?.draft.id })}
       onLocate={() => (lastFix ? setHeld(null) : attempt(locate().then(setLocated)))}
@@ -58,6 +61,7 @@ export function RecordScreen(): ReactNode {
     >
       {wide && cue}
       {outing ? <LivePanel outing={outing} /> : <SetupPanel />}
+      {wide && trail && <ElevationProfile line={trail.geometry.coordinates} onPoint={setPointed} />}
     </ScrollView>
   );
   if (wide) return <ColumnAndMap map={map}>{panel}</ColumnAndMap>;

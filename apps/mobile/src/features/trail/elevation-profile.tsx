@@ -7,7 +7,7 @@ import {
   positionAlong,
 } from '@switchback/core';
 import { type ReactNode, useMemo, useState } from 'react';
-import { type PointerEvent, View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { useUnits } from '@/features/preferences';
 import { Row, Section, Text, useColours } from '@/ui';
 import { ProfileShape } from './profile-shape';
@@ -51,8 +51,18 @@ export function ElevationProfile({
     setStep(next);
     onPoint(next === null ? null : samples[next]!);
   };
-  const follow = ({ nativeEvent }: PointerEvent): void =>
-    point(Math.max(0, Math.min(STEPS, Math.round((nativeEvent.offsetX / width) * STEPS))));
+  const follow = (x: number): void => point(Math.max(0, Math.min(STEPS, Math.round((x / width) * STEPS))));
+  const pointing = Platform.select<ViewProps>({
+    web: {
+      onPointerMove: ({ nativeEvent }) => follow(nativeEvent.offsetX),
+      onPointerLeave: () => point(null),
+    },
+    default: {
+      onTouchMove: ({ nativeEvent }) => follow(nativeEvent.locationX),
+      onTouchEnd: () => point(null),
+      onTouchCancel: () => point(null),
+    },
+  });
   const high = (metres: number): string => measureText(height(metres, units));
   const far = (share: number): string => measureText(distance(lengthM * share, units));
   const range = `Lowest ${high(Math.min(...heights))}, highest ${high(Math.max(...heights))}`;
@@ -66,9 +76,7 @@ export function ElevationProfile({
         aria-label={`Elevation profile. ${range}`}
         style={{ height: HEIGHT_PX }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onPointerDown={follow}
-        onPointerMove={follow}
-        onPointerLeave={() => point(null)}
+        {...pointing}
       >
         <ProfileShape heights={heights} width={width} height={HEIGHT_PX} />
         {step !== null && (

@@ -2,7 +2,6 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { byId, type Endpoint, endpoints } from '@switchback/api';
-import { reliefPicture } from '@switchback/atlas';
 import { FONTS, reliefFrame, TILE_SETS, type TileSet, type TileSetInfo } from '@switchback/cartography';
 import { z } from 'zod';
 import type { Database } from '../../database';
@@ -85,7 +84,7 @@ export function mapRoutes(
 
   router.file(fileEndpoints.relief, async ({ params, query }) => {
     const { bbox } = await getTrailSummary(db, params.id);
-    const bytes = await reliefPicture(map.tiles, reliefFrame(bbox, query.shape), query.theme);
+    const bytes = await map.relief(reliefFrame(bbox, query.shape), query.theme);
     return { bytes, contentType: 'image/webp', cacheControl: cacheControl(query.v) };
   });
 

@@ -1,16 +1,23 @@
 import { createHash } from 'node:crypto';
 import type { Meta } from '@switchback/api';
-import { TileStore } from '@switchback/atlas';
+import { reliefPicture, TileStore } from '@switchback/atlas';
+import type { MapTheme, ReliefFrame } from '@switchback/cartography';
 import type { Bbox } from '@switchback/core';
+import { LRUCache } from 'lru-cache';
 import type { Store } from '../../store';
 import { listRegions, regionDir } from '../regions';
 
 /** Requests that began on a replaced version of the map get this long to finish. */
 const HANDOVER_MS = 10_000;
+const PICTURE_CACHE_BYTES = 32 * 1024 * 1024;
 
 /** The regions in service, and their tiles. */
 export class ServedMap {
   readonly #store: Store;
+  readonly #pictures = new LRUCache<string, Uint8Array>({
+    maxSize: PICTURE_CACHE_BYTES,
+    sizeCalculation: ({ length }) => length,
+  });
   tiles = new TileStore();
   contents: Pick<Meta, 'home' | 'regions' | 'mapVersion'> = { home: null, regions: [], mapVersion: '' };
 
@@ -34,6 +41,14 @@ export class ServedMap {
     }));
     this.contents = { home: regions[0] ?? null, regions, mapVersion };
     setTimeout(() => void replaced.close(), HANDOVER_MS).unref();
+  }
+
+  /** Everyone who opens the app sees the same few trails first, so their pictures are kept. */
+  async relief(frame: ReliefFrame, theme: MapTheme): Promise<Uint8Array> {
+    const key = JSON.stringify([this.contents.mapVersion, frame, theme]);
+    const picture = this.#pictures.get(key) ?? (await reliefPicture(this.tiles, frame, theme));
+    this.#pictures.set(key, picture);
+    return picture;
   }
 
   close(): Promise<void> {
