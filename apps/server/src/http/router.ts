@@ -96,11 +96,8 @@ export function createRouter(api: FastifyInstance, authenticate: Authenticate): 
   return {
     json(endpoint, handler, limits) {
       add(endpoint, endpoint.reply ? { 200: endpoint.reply } : { 204: nothing }, limits, async (call) => {
-        const result = await handler(call);
-        return call.reply
-          .status(endpoint.reply ? 200 : 204)
-          .header('cache-control', 'no-store')
-          .send(result);
+        call.reply.status(endpoint.reply ? 200 : 204).header('cache-control', 'no-store');
+        return handler(call);
       });
     },
     file(endpoint, handler, limits) {
