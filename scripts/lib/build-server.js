@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT, unlessFresh } from './project.js';
 
@@ -9,12 +10,29 @@ const INPUTS = [
   'packages/cartography/src',
   'packages/core/src',
   'scripts/lib/build-server.js',
+  'package-lock.json',
 ];
 
-/** Bundles the server with our own packages. Everyone else's stay in node_modules. */
+/**
+ * Leaves out of the bundle each package that it will find again in the top node_modules. Our own go in, and so does one
+ * that npm has put in a workspace's folder because another version has the top place.
+ * @type {import('esbuild').Plugin}
+ */
+const sharedPackagesStayOut = {
+  name: 'shared-packages-stay-out',
+  setup(bundler) {
+    bundler.onResolve({ filter: /^[^./]/ }, async ({ path, kind, resolveDir, pluginData }) => {
+      if (pluginData || kind === 'entry-point') return undefined;
+      const found = await bundler.resolve(path, { kind, resolveDir, pluginData: 'resolving' });
+      return found.path.startsWith(join(ROOT, 'node_modules')) ? { path, external: true } : undefined;
+    });
+  },
+};
+
 export function buildServer() {
   return unlessFresh(`${OUT_DIR}/.stamp`, INPUTS, async () => {
     const { build } = await import('esbuild');
+    rmSync(join(ROOT, OUT_DIR), { recursive: true, force: true });
     await build({
       absWorkingDir: ROOT,
       entryPoints: ['apps/server/src/cli.ts'],
@@ -25,18 +43,7 @@ export function buildServer() {
       platform: 'node',
       target: 'node20',
       sourcemap: true,
-      plugins: [
-        {
-          name: 'external-packages',
-          setup(bundler) {
-            bundler.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
-              kind === 'entry-point' || path.startsWith('@switchback/')
-                ? undefined
-                : { path, external: true },
-            );
-          },
-        },
-      ],
+      plugins: [sharedPackagesStayOut],
     });
   });
 }
