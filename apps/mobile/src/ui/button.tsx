@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import {
   ActivityIndicator,
+  Platform,
   Pressable,
   type PressableProps,
+  type Role,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -10,17 +12,34 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { type Colour, FLOATING, RADIUS, SPACE, TARGET, useColours } from './theme';
 
+/** React Native for Web leaves these keys to the browser, which handles them only on real links and inputs. */
+const PRESSING_KEYS: Partial<Record<Role, string>> = { link: 'Enter', checkbox: ' ', radio: ' ' };
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Anything that can be pressed, and shows it. */
 export function Touchable({
+  role = 'button',
   style,
   disabled,
+  onPress,
   ...props
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactNode {
+}: TouchableProps): ReactNode {
+  const onKeyDown = (event: { nativeEvent: { key: string }; preventDefault: () => void }): void => {
+    if (disabled || event.nativeEvent.key !== PRESSING_KEYS[role]) return;
+    event.preventDefault();
+    onPress();
+  };
   return (
     <Pressable
-      role="button"
+      role={role}
       disabled={disabled}
+      onPress={() => onPress()}
       style={({ pressed }) => [style, { opacity: disabled ? 0.45 : pressed ? 0.65 : 1 }]}
+      {...(Platform.OS === 'web' && { onKeyDown })}
       {...props}
     />
   );
@@ -61,7 +80,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={disabled === true || busy}
       style={{
         flexDirection: 'row',
@@ -98,7 +117,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         {
           width: TARGET.normal,

@@ -24,7 +24,7 @@ export function Chip({ label, on, onPress, icon, role = 'checkbox', floating }: 
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : on}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={{ minHeight: TARGET.normal, justifyContent: 'center' }}
     >
       <Row

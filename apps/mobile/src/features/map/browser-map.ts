@@ -52,7 +52,13 @@ export class BrowserMap {
     map.on('error', () => undefined);
     map.on('style.load', () => this.#draw(OVERLAYS));
     map.on('resize', () => this.#cameraPending && this.#look(0));
-    map.on('moveend', ({ originalEvent }) => this.#reportView(originalEvent !== undefined));
+    // The end of a wheel zoom, unlike that of a drag, does not name the event that caused it.
+    let wheeled = false;
+    map.on('wheel', () => (wheeled = true));
+    map.on('moveend', ({ originalEvent }) => {
+      this.#reportView(wheeled || originalEvent !== undefined);
+      wheeled = false;
+    });
     map.on(
       'mousemove',
       ({ point }) => (map.getCanvas().style.cursor = this.#trailAt(point) ? 'pointer' : 'grab'),

@@ -31,7 +31,7 @@ export function ElevationProfile({
     const alongM = distancesAlongM(line);
     const totalM = alongM.at(-1) ?? 0;
     return {
-      lengthM: totalM,
+      lengthM: Math.round(totalM),
       samples:
         totalM > 0
           ? Array.from({ length: STEPS + 1 }, (_, i) => positionAlong(line, alongM, (totalM * i) / STEPS))
