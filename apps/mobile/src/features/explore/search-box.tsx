@@ -81,6 +81,8 @@ export function SearchBox({
     { limit: SUGGESTED_TRAILS, enabled: open },
   ).data?.trails.slice(0, SUGGESTED_TRAILS);
 
+  // A shadow alone does not show on a dark ground.
+  const raised = { ...FLOATING, borderWidth: 1, borderColor: colours.line };
   const settle = (shown: string): void => {
     setText(shown);
     setTyping(false);
@@ -95,7 +97,7 @@ export function SearchBox({
     <Column style={{ marginHorizontal: SPACE.l, zIndex: 2 }}>
       <Row
         style={{
-          ...FLOATING,
+          ...raised,
           gap: 0,
           height: BOX_HEIGHT,
           borderRadius: RADIUS.pill,
@@ -138,7 +140,7 @@ export function SearchBox({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={{
-            ...FLOATING,
+            ...raised,
             position: 'absolute',
             top: BOX_HEIGHT + SPACE.s,
             left: 0,
