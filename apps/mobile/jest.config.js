@@ -32,5 +32,6 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/src/testing/start-server.ts',
   globalTeardown: '<rootDir>/src/testing/stop-server.ts',
+  maxWorkers: 2,
   testTimeout: 90_000,
 };
