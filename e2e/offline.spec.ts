@@ -87,3 +87,17 @@ test('a recording survives a reload, and a second tab waits for the first', asyn
   await expect(second.getByRole('group', recorded)).toBeVisible();
   await expect(button(second, 'Pause')).toBeVisible();
 });
+
+test('signing out with the server away ends the session once it is back', async ({
+  page,
+  context,
+  server,
+}) => {
+  await signInToDemo(page, 'Free');
+  await server.stop();
+  await button(page, 'Sign out').click();
+  await expect(shown(page, "You're offline")).toBeVisible();
+  expect(await context.cookies()).toHaveLength(1);
+  await server.start();
+  await expect.poll(() => context.cookies()).toEqual([]);
+});

@@ -65,6 +65,13 @@ async function send(
       signal: controller.signal,
     });
     if (response.status === 204) return undefined;
+    // A proxy refuses a large body with a page of its own. That is a refusal all the same, and not a lost connection.
+    if (response.status === 413)
+      throw new ApiError({
+        title: 'Payload Too Large',
+        status: 413,
+        detail: 'This is too large for the server.',
+      });
     const reply = await response.json();
     if (response.ok) return reply;
     throw new ApiError(problem.parse(reply));

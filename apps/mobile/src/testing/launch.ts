@@ -39,12 +39,15 @@ export async function bestLoop({ openApi }: Pick<App, 'openApi'>): Promise<Trail
   return openApi.getTrail({ params: { id: items[0]!.id } });
 }
 
+/** After the start of any test's recording. */
+const IN_AN_HOUR_MS = Date.now() + 3_600_000;
+
 /** Hands the location task a walk along a trail at 1 m/s, as the system reports it: with heights above the ellipsoid. */
 export async function walk(
   trail: Trail,
   fromM: number,
   toM: number,
-  { northM = 0, startMs = Date.UTC(2027, 5, 1) } = {},
+  { northM = 0, startMs = IN_AN_HOUR_MS } = {},
 ) {
   const line = trail.geometry.coordinates;
   const alongM = distancesAlongM(line);

@@ -48,7 +48,8 @@ async function upload(
   }
 }
 
-const inTurn = takingTurns();
+/** A deletion takes its turn too, so that it cannot overtake the upload of what it deletes. */
+export const inTurn = takingTurns();
 
 /** Uploads the signed-in member's activities that are due. Another account's stay on the phone, waiting for it. */
 export function flushOutbox(): Promise<void> {

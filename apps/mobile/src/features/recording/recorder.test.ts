@@ -78,3 +78,10 @@ test('fixes that a full disk refuses are kept, and stored once there is room', a
   expect(app.useRecorder.getState().unstored).toEqual([]);
   expect(await app.readFixes(id)).toHaveLength(11);
 });
+
+test('a fix that the phone cached before Start is left out', async () => {
+  const { app, trail } = await navigating();
+  await walk(trail, 0, 0, { northM: 2000, startMs: Date.now() - 20 * 60_000 });
+  await walk(trail, 0, 100);
+  expect(totals(app).distanceM).toBeCloseTo(100, -1);
+});

@@ -31,6 +31,9 @@ interface RecorderState {
 
 export const useRecorder = create<RecorderState>(() => ({ outing: null, loadedFor: null, unstored: [] }));
 
+/** A phone's first fix can be one that it cached long before Start or Resume, somewhere else. */
+const STALE_FIX_MS = 10_000;
+
 const inTurn = takingTurns();
 
 /** Runs one change at a time. It loads what it needs itself, because the location task runs with no screen. */
@@ -64,9 +67,9 @@ async function storeWithUnstored(id: string, fixes: Fix[]): Promise<void> {
 export function receiveFixes(received: Fix[]): Promise<void> {
   return withOuting(async (before) => {
     if (before?.draft.state !== 'recording') return;
-    const { id, segment } = before.draft;
+    const { id, segment, changedAt } = before.draft;
     const fixes = received
-      .filter(isUsableFix)
+      .filter((fix) => isUsableFix(fix) && fix.t >= changedAt - STALE_FIX_MS)
       .map((fix) => ({ ...fix, segment }))
       .sort((a, b) => a.t - b.t);
     if (fixes.length === 0) return;

@@ -1,4 +1,12 @@
 export { DemoAccounts } from './demo-accounts';
 export { asMember, promptSignIn } from './prompt';
-export { api, beginSession, confirmMember, restoreSession, signOut, useSession } from './session';
+export {
+  api,
+  beginSession,
+  confirmMember,
+  restoreSession,
+  settleSignOut,
+  signOut,
+  useSession,
+} from './session';
 export { LapsedSessionBanner, SignInDialog } from './sign-in-dialog';

@@ -11,9 +11,11 @@ interface SessionState {
   confirmedAtMs: number;
   /** The server has ended the session. The member keeps everything on the phone, and can still record. */
   lapsed: boolean;
+  /** The member signed out with no connection. In a browser, the cookie stays valid until the server hears of it. */
+  signOutOwed: boolean;
 }
 
-const GUEST: SessionState = { member: null, confirmedAtMs: 0, lapsed: false };
+const GUEST: SessionState = { member: null, confirmedAtMs: 0, lapsed: false, signOutOwed: false };
 
 export const useSession = create<SessionState>(() => GUEST);
 
@@ -35,7 +37,7 @@ export function restoreSession(): Promise<void> {
 export async function beginSession(session: Session): Promise<void> {
   await keepRefreshToken(session.refreshToken);
   accessToken = session.accessToken;
-  await change({ member: session.user, confirmedAtMs: Date.now(), lapsed: false });
+  await change({ member: session.user, confirmedAtMs: Date.now(), lapsed: false, signOutOwed: false });
 }
 
 async function refresh(): Promise<string | null> {
@@ -74,11 +76,17 @@ export function confirmMember(member: User): Promise<void> {
     : Promise.resolve();
 }
 
+/** Tells the server of a sign-out, if it has not heard yet. */
+export async function settleSignOut(refreshToken: string | null = null): Promise<void> {
+  if (!useSession.getState().signOutOwed) return;
+  await openApi.signOut({ body: { refreshToken } });
+  await change({ signOutOwed: false });
+}
+
 export async function signOut(): Promise<void> {
   const refreshToken = await readRefreshToken();
   accessToken = null;
   await keepRefreshToken(null);
-  await change(GUEST);
-  // With no signal, the session is left to expire on the server.
-  await openApi.signOut({ body: { refreshToken } }).catch(() => undefined);
+  await change({ ...GUEST, signOutOwed: true });
+  await settleSignOut(refreshToken).catch(() => undefined);
 }

@@ -4,13 +4,14 @@ import { flushOutbox } from '@/features/activities';
 import { syncFavorites } from '@/features/favorites';
 import { setPreferences } from '@/features/preferences';
 import { onReconnect, queryClient, watchConnection } from '@/features/server';
-import { api, confirmMember, promptSignIn, useSession } from '@/features/session';
+import { api, confirmMember, promptSignIn, settleSignOut, useSession } from '@/features/session';
 import { attempt } from '@/ui';
 
 const OUTBOX_EVERY_MS = 5000;
 
 /** Whatever fails here is tried again at the next occasion. */
 async function syncAccount(): Promise<void> {
+  void settleSignOut().catch(() => undefined);
   if (useSession.getState().member)
     await Promise.allSettled([api.getMe().then(confirmMember), syncFavorites(), flushOutbox()]);
 }
